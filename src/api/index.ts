@@ -1,0 +1,3 @@
+export * from './errors';
+export * from './generated/api';
+export * from './generated/api.schemas';
