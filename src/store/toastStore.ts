@@ -1,0 +1,25 @@
+import { create } from 'zustand';
+
+interface ToastAction {
+  label: string;
+  onPress: () => void;
+}
+
+interface ToastState {
+  toast: { message: string; action?: ToastAction } | null;
+}
+
+export const useToastStore = create<ToastState>(() => ({ toast: null }));
+
+/** Replaces the current toast. */
+export function showToast(message: string, action?: ToastAction): void {
+  useToastStore.setState({ toast: { message, action } });
+}
+
+export function showUndoToast(message: string, onUndo: () => void): void {
+  showToast(message, { label: 'Undo', onPress: onUndo });
+}
+
+export function dismissToast(): void {
+  useToastStore.setState({ toast: null });
+}
