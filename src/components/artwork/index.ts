@@ -1,0 +1,6 @@
+export { ClubShield } from './ClubShield';
+export { ClusterCover } from './ClusterCover';
+export { DrawnCover } from './DrawnCover';
+export { Logo } from './Logo';
+export { getMonogramColor, Monogram } from './Monogram';
+export { RadialGlow } from './RadialGlow';
