@@ -32,7 +32,7 @@ export function ConfirmationSheet({
   );
 }
 
-function Confirmation({
+export function Confirmation({
   message,
   confirmLabel,
   cancelLabel = 'Cancel',
