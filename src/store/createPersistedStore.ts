@@ -1,0 +1,63 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { z } from 'zod';
+import { create, type StoreApi } from 'zustand';
+import { createJSONStorage, persist } from 'zustand/middleware';
+
+interface PersistedStoreOptions<Data> {
+  /** The AsyncStorage key. */
+  name: string;
+  version: number;
+  /** Each field declares its default with `.catch()`, so an invalid field resets alone. */
+  schema: z.ZodType<Data>;
+}
+
+const hydrators: Array<() => Promise<void> | void> = [];
+
+/** Creates a zustand store that is written to AsyncStorage and validated when it is read back. */
+export function createPersistedStore<Data extends object, Actions extends object>(
+  { name, version, schema }: PersistedStoreOptions<Data>,
+  createActions: (
+    set: (update: Partial<Data> | ((data: Data) => Partial<Data>)) => void,
+    get: StoreApi<Data>['getState'],
+  ) => Actions,
+) {
+  const useStore = create<Data & Actions>()(
+    persist(
+      (set, get) => ({
+        ...schema.parse({}),
+        ...createActions(update => {
+          set(state => ({ ...state, ...(typeof update === 'function' ? update(state) : update) }));
+        }, get),
+      }),
+      {
+        name,
+        version,
+        storage: createJSONStorage<unknown>(() => AsyncStorage),
+        skipHydration: true,
+        // Data of another version keeps every field that the current schema accepts.
+        migrate: storedData => storedData,
+        merge: (storedData, state) => ({ ...state, ...schema.safeParse(storedData).data }),
+      },
+    ),
+  );
+  hydrators.push(useStore.persist.rehydrate);
+  return useStore;
+}
+
+/** Reads every store made by `createPersistedStore`. An unreadable store keeps its defaults. */
+export async function hydratePersistedStores(): Promise<void> {
+  await Promise.all(hydrators.map(hydrate => hydrate()));
+}
+
+/** Returns an array schema that drops invalid elements and defaults to an empty array. */
+export function createLenientArraySchema<Element>(elementSchema: z.ZodType<Element>) {
+  return z
+    .array(z.unknown())
+    .catch([])
+    .transform(elements =>
+      elements.flatMap(element => {
+        const result = elementSchema.safeParse(element);
+        return result.success ? [result.data] : [];
+      }),
+    );
+}

@@ -1,0 +1,63 @@
+import { z } from 'zod';
+import { create } from 'zustand';
+import { createJSONStorage, persist, type StateStorage } from 'zustand/middleware';
+import type { Profile, Session } from '../api';
+import { profileSchema } from './schemas';
+
+interface SessionState {
+  /** `token` and `profile` are both null while signed out. */
+  token: string | null;
+  profile: Profile | null;
+  startSession: (session: Pick<Session, 'token' | 'profile'>) => void;
+  /** Ignores the profile of another user, which a response can hold after a sign-out. */
+  setProfile: (profile: Profile) => void;
+  /** Returns to signed-out use. The device's data and unsynced operations stay. */
+  expireSession: () => void;
+}
+
+const storedSessionSchema = z.object({ token: z.string(), profile: profileSchema });
+
+export const useSessionStore = create<SessionState>()(
+  persist(
+    (set, get) => ({
+      token: null,
+      profile: null,
+      startSession: ({ token, profile }) => {
+        set({ token, profile });
+      },
+      setProfile: profile => {
+        if (profile.id === get().profile?.id) {
+          set({ profile });
+        }
+      },
+      expireSession: () => {
+        set({ token: null, profile: null });
+      },
+    }),
+    {
+      name: 'session',
+      version: 1,
+      // Nothing is written until hydrateSessionStore supplies the keychain.
+      storage: { getItem: () => null, setItem: () => {}, removeItem: () => {} },
+      skipHydration: true,
+      merge: (storedSession, state) => ({
+        ...state,
+        ...storedSessionSchema.safeParse(storedSession).data,
+      }),
+    },
+  ),
+);
+
+export async function hydrateSessionStore(secureStorage: StateStorage): Promise<void> {
+  useSessionStore.persist.setOptions({ storage: createJSONStorage(() => secureStorage) });
+  await useSessionStore.persist.rehydrate();
+}
+
+export function selectIsSignedIn({ token }: SessionState): boolean {
+  return token !== null;
+}
+
+/** Reads `adFreeUntil` rather than `adFree`, so that a cached profile expires offline too. */
+export function selectIsAdFree({ profile }: SessionState): boolean {
+  return profile?.adFreeUntil !== undefined && Date.parse(profile.adFreeUntil) > Date.now();
+}
