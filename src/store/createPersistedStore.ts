@@ -11,9 +11,10 @@ interface PersistedStoreOptions<Data> {
   schema: z.ZodType<Data>;
 }
 
-const hydrators: Array<() => Promise<void> | void> = [];
-
-/** Creates a zustand store that is written to AsyncStorage and validated when it is read back. */
+/**
+ * Creates a zustand store that is written to AsyncStorage and validated when it is read back.
+ * List the store in `hydrateStores`, so that it is loaded before its first use.
+ */
 export function createPersistedStore<Data extends object, Actions extends object>(
   { name, version, schema }: PersistedStoreOptions<Data>,
   createActions: (
@@ -21,7 +22,7 @@ export function createPersistedStore<Data extends object, Actions extends object
     get: StoreApi<Data>['getState'],
   ) => Actions,
 ) {
-  const useStore = create<Data & Actions>()(
+  return create<Data & Actions>()(
     persist(
       (set, get) => ({
         ...schema.parse({}),
@@ -33,20 +34,12 @@ export function createPersistedStore<Data extends object, Actions extends object
         name,
         version,
         storage: createJSONStorage<unknown>(() => AsyncStorage),
-        skipHydration: true,
         // Data of another version keeps every field that the current schema accepts.
         migrate: storedData => storedData,
         merge: (storedData, state) => ({ ...state, ...schema.safeParse(storedData).data }),
       },
     ),
   );
-  hydrators.push(useStore.persist.rehydrate);
-  return useStore;
-}
-
-/** Reads every store made by `createPersistedStore`. An unreadable store keeps its defaults. */
-export async function hydratePersistedStores(): Promise<void> {
-  await Promise.all(hydrators.map(hydrate => hydrate()));
 }
 
 /** Returns an array schema that drops invalid elements and defaults to an empty array. */
