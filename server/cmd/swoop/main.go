@@ -28,6 +28,7 @@ func newRootCommand() *cobra.Command {
 	}
 	root.AddCommand(
 		newMigrateCommand(),
+		newFeedbackCommand(),
 	)
 	return root
 }
