@@ -1,5 +1,33 @@
-import { SafeAreaProvider } from 'react-native-safe-area-context';
+import type { QueryClient } from '@tanstack/react-query';
+import { useEffect, useState } from 'react';
+import { AppProviders } from './src/app/AppProviders';
+import { RootNavigator } from './src/navigation/RootNavigator';
+import type { Services } from './src/services/Services';
 
-export default function App() {
-  return <SafeAreaProvider />;
+interface AppProps {
+  services: Services;
+  queryClient: QueryClient;
+  /** The splash screen stays until this resolves and the first screen has rendered. */
+  initialization: Promise<void>;
+}
+
+export function App({ services, queryClient, initialization }: AppProps) {
+  const [isInitialized, setIsInitialized] = useState(false);
+
+  useEffect(() => {
+    initialization.then(() => setIsInitialized(true));
+  }, [initialization]);
+
+  if (!isInitialized) {
+    return null;
+  }
+  return (
+    <AppProviders
+      services={services}
+      queryClient={queryClient}
+      onNavigationReady={services.splash.hide}
+    >
+      <RootNavigator />
+    </AppProviders>
+  );
 }

@@ -1,9 +1,4 @@
-/**
- * @format
- */
+import { nativeServices } from './src/app/nativeServices';
+import { registerApp } from './src/app/registerApp';
 
-import { AppRegistry } from 'react-native';
-import App from './App';
-import { name as appName } from './app.json';
-
-AppRegistry.registerComponent(appName, () => App);
+registerApp(nativeServices);

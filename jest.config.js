@@ -13,6 +13,7 @@ module.exports = {
     '@shopify/flash-list/jestSetup',
     '<rootDir>/__tests__/support/mockNativeModules.js',
   ],
+  setupFilesAfterEnv: ['<rootDir>/__tests__/support/resetState.js'],
   transform: { '\\.mjs$': 'babel-jest' },
   transformIgnorePatterns: [
     'node_modules/(?!(@?react-native[^/]*|@react-navigation|@shopify/flash-list|lucide-react-native)/)',

@@ -1,0 +1,5 @@
+import type { Router } from './router';
+
+export function registerReaderRoutes(_router: Router) {
+  return {};
+}

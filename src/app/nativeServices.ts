@@ -1,0 +1,10 @@
+import { apiBaseUrl } from '../../app.json';
+import { PlaceholderAdCard } from '../components/feed/PlaceholderAdCard';
+import { platformServices } from '../services/platformServices';
+import type { Services } from '../services/Services';
+
+export const nativeServices: Services = {
+  ...platformServices,
+  apiBaseUrl: apiBaseUrl.replace(/\/+$/, ''),
+  ads: { AdCard: PlaceholderAdCard },
+};

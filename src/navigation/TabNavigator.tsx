@@ -1,0 +1,59 @@
+import {
+  createBottomTabNavigator,
+  type BottomTabNavigationOptions,
+} from '@react-navigation/bottom-tabs';
+import Newspaper from 'lucide-react-native/icons/newspaper';
+import { StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Icon, type IconComponent } from '../components/ui';
+import { FeedScreen } from '../screens/feed/FeedScreen';
+import { colors, fonts } from '../styles';
+import type { TabParamList } from './types';
+
+const TAB_BAR_HEIGHT = 54;
+
+const Tab = createBottomTabNavigator<TabParamList>();
+
+function buildTabOptions(title: string, icon: IconComponent): BottomTabNavigationOptions {
+  return {
+    title,
+    tabBarAccessibilityLabel: title,
+    tabBarIcon: ({ focused }) => (
+      <Icon
+        icon={icon}
+        size={23}
+        color={focused ? 'textStrong' : 'placeholder'}
+        strokeWidth={focused ? 2.2 : 1.7}
+      />
+    ),
+  };
+}
+
+export function TabNavigator() {
+  const insets = useSafeAreaInsets();
+  return (
+    <Tab.Navigator
+      screenOptions={{
+        headerShown: false,
+        tabBarActiveTintColor: colors.textStrong,
+        tabBarInactiveTintColor: colors.placeholder,
+        tabBarAllowFontScaling: false,
+        tabBarLabelPosition: 'below-icon',
+        tabBarLabelStyle: styles.label,
+        tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom },
+      }}
+    >
+      <Tab.Screen name="Feed" component={FeedScreen} options={buildTabOptions('Feed', Newspaper)} />
+    </Tab.Navigator>
+  );
+}
+
+const styles = StyleSheet.create({
+  label: {
+    fontFamily: fonts.medium,
+    fontWeight: 'normal',
+    fontSize: 10,
+    lineHeight: 14,
+    letterSpacing: -0.1,
+  },
+});
