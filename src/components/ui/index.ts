@@ -4,6 +4,7 @@ export * from './BottomSheet';
 export * from './Button';
 export * from './Chip';
 export * from './ConfirmationSheet';
+export * from './DiscardDraftGuard';
 export * from './Divider';
 export * from './EmptyState';
 export * from './ErrorState';

@@ -1,4 +1,3 @@
-import { onlineManager } from '@tanstack/react-query';
 import { useState } from 'react';
 import { RefreshControl } from 'react-native';
 import { colors } from '../../styles';
@@ -7,14 +6,9 @@ import { colors } from '../../styles';
 export function useRefreshControl(refetch: () => Promise<unknown>) {
   const [isRefreshing, setIsRefreshing] = useState(false);
 
-  async function refreshList() {
-    // An offline query is paused, and its promise stays pending until the device reconnects.
-    setIsRefreshing(onlineManager.isOnline());
-    try {
-      await refetch();
-    } finally {
-      setIsRefreshing(false);
-    }
+  function refreshList() {
+    setIsRefreshing(true);
+    return refetch().finally(() => setIsRefreshing(false));
   }
 
   return (
