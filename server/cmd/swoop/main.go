@@ -27,7 +27,9 @@ func newRootCommand() *cobra.Command {
 		CompletionOptions: cobra.CompletionOptions{DisableDefaultCmd: true},
 	}
 	root.AddCommand(
+		newServeCommand(),
 		newMigrateCommand(),
+		newUsersCommand(),
 		newFeedbackCommand(),
 	)
 	return root

@@ -2,6 +2,7 @@
 package pagination
 
 import (
+	"bytes"
 	"encoding/base64"
 	"encoding/json"
 	"fmt"
@@ -50,7 +51,8 @@ func DecodeCursor[Key any](request Request) (*Key, error) {
 	}
 	var key Key
 	encodedKey, err := base64.RawURLEncoding.DecodeString(request.Cursor)
-	if err != nil || json.Unmarshal(encodedKey, &key) != nil {
+	// PostgreSQL refuses NUL in a text parameter, and no stored key has one.
+	if err != nil || bytes.Contains(encodedKey, []byte(`\u0000`)) || json.Unmarshal(encodedKey, &key) != nil {
 		return nil, ErrInvalidCursor
 	}
 	return &key, nil

@@ -1,0 +1,29 @@
+package app
+
+import (
+	"context"
+	"errors"
+	"time"
+
+	"gorm.io/gorm"
+
+	"swoop/internal/account"
+	"swoop/internal/httpapi"
+	"swoop/internal/ratelimit"
+	"swoop/internal/scheduler"
+)
+
+func buildJobs(db *gorm.DB, services httpapi.Services, dependencies Dependencies) []scheduler.Job {
+	deleteExpiredData := func(ctx context.Context) error {
+		return errors.Join(
+			services.Notifications.DeleteExpiredRows(ctx),
+			account.DeleteExpiredCredentials(db.WithContext(ctx), dependencies.Now()),
+			ratelimit.DeleteExpiredEvents(db.WithContext(ctx), dependencies.Now()),
+		)
+	}
+	return []scheduler.Job{
+		{Name: "notify", Interval: time.Minute, Run: services.Notifications.NotifyProminentClusters},
+		{Name: "subscriptions", Interval: 10 * time.Minute, Run: services.Billing.RefreshGooglePurchases},
+		{Name: "retention", Interval: time.Hour, Run: deleteExpiredData},
+	}
+}

@@ -1,0 +1,32 @@
+package httpapi
+
+import (
+	"context"
+
+	"swoop/api"
+	"swoop/internal/account"
+	"swoop/internal/billing"
+	"swoop/internal/feed"
+	"swoop/internal/feedback"
+	"swoop/internal/notification"
+	"swoop/internal/topic"
+)
+
+// Services holds the domain services that the handlers call.
+type Services struct {
+	Accounts      *account.Service
+	Billing       *billing.Service
+	Feed          *feed.Service
+	Feedback      *feedback.Service
+	Notifications *notification.Service
+	Topics        *topic.Service
+
+	PingDatabase func(ctx context.Context) error
+	ContactEmail string
+}
+
+// server implements api.StrictServerInterface, with one file of methods per resource.
+type server struct {
+	Services
+	api.StrictServerInterface
+}
