@@ -959,11 +959,14 @@ components:
           items: { $ref: '#/components/schemas/SyncOperation' }
     SavedItemReference:
       type: object
-      required: [itemType, itemId, savedAt]
+      required: [itemType, itemId, savedAt, isAvailable]
       properties:
         itemType: { $ref: '#/components/schemas/SavedItemType' }
         itemId: { type: string }
         savedAt: { type: string, format: date-time }
+        isAvailable:
+          type: boolean
+          description: False for a cluster that retention removed before it was synced. Only the device that saved it has its payload.
     SyncState:
       type: object
       required: [followedTopics, blockedTopics, blockedSources, savedItems, collapsedMode, pushThreshold, serverTime]
