@@ -24,7 +24,8 @@ function removeFormatting(source) {
 /** @param {string} javaSpecs */
 function listKotlinSignatures(javaSpecs) {
   return [...javaSpecs.matchAll(/abstract \w+ (\w+)\((.*)\);/g)].map(
-    ([, name, parameters]) => `override fun ${name}(${parameters.replace(/(\w+) (\w+)/g, '$2: $1')})`,
+    ([, name, parameters]) =>
+      `override fun ${name}(${parameters.replace(/(\w+) (\w+)/g, '$2: $1')})`,
   );
 }
 
@@ -52,7 +53,9 @@ function checkSignatures(signatures, directory, suffix) {
 }
 
 const codegenDirectory = process.argv[2];
-const javaSpecs = readSources(join(codegenDirectory, 'android'), 'Spec.java');
+const javaSpecs = readdirSync('src/specs')
+  .map(specFile => readSources(codegenDirectory, specFile.replace('.ts', 'Spec.java')))
+  .join('\n');
 const header = readSources(join(codegenDirectory, 'build/generated/ios'), 'SwoopSpecs.h');
 
 checkSignatures(listKotlinSignatures(javaSpecs), 'android/app/src', '.kt');

@@ -2,7 +2,7 @@
 // Checks the project's object references and file paths, and that each FILE belongs to a target.
 const { existsSync, readFileSync } = require('node:fs');
 const { resolve } = require('node:path');
-const { PBXNativeTarget, XcodeProject } = require('@bacons/xcode');
+const { PBXFileReference, PBXNativeTarget, XcodeProject } = require('@bacons/xcode');
 const { reportError } = require('./reportError');
 
 const PROJECT_PATH = 'ios/Swoop.xcodeproj/project.pbxproj';
@@ -19,7 +19,8 @@ const buildFilePaths = project.rootObject.props.targets
   .filter(PBXNativeTarget.is)
   .flatMap(target => target.props.buildPhases)
   .flatMap(phase => phase.props.files)
-  .flatMap(buildFile => buildFile.props.fileRef ?? [])
+  .map(buildFile => buildFile.props.fileRef)
+  .filter(PBXFileReference.is)
   .filter(file => file.props.sourceTree === '<group>')
   .map(file => file.getRealPath());
 

@@ -16,8 +16,7 @@ export interface Plan extends StoreProduct {
 export type Purchase = StorePurchase;
 
 export type PurchaseResult =
-  | { status: 'purchased'; purchases: Purchase[] }
-  | { status: 'pending' | 'cancelled' };
+  { status: 'purchased'; purchases: Purchase[] } | { status: 'pending' | 'cancelled' };
 
 export interface BillingService {
   store: Store;
