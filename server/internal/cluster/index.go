@@ -1,0 +1,164 @@
+package cluster
+
+import (
+	"cmp"
+	"slices"
+	"strings"
+
+	"swoop/internal/headline"
+)
+
+// minTitleSimilarity is the Jaccard index at which two titles report the same story.
+const minTitleSimilarity = 0.5
+
+// Index finds the cluster that an article belongs to. Its content depends only on the calls to Add,
+// so adding the stored articles restores it. It is not safe for concurrent use.
+type Index struct {
+	clustersByID map[int64]*state
+	byTitleWord  postingLists
+	// bySurname has one posting per cluster.
+	bySurname     postingLists
+	indexedTitles map[clusterTitle]bool
+}
+
+type clusterTitle struct {
+	clusterID int64
+	words     string
+}
+
+// Match is the result of Index.Match.
+type Match struct {
+	// ClusterID is set if IsFound. Otherwise the article starts a cluster.
+	ClusterID int64
+	IsFound   bool
+	// Analysis is the article's, with the Person filled in if an open cluster identified one. Store this one.
+	Analysis headline.Analysis
+}
+
+// NewIndex returns an Index without clusters.
+func NewIndex() *Index {
+	return &Index{
+		clustersByID:  map[int64]*state{},
+		byTitleWord:   postingLists{},
+		bySurname:     postingLists{},
+		indexedTitles: map[clusterTitle]bool{},
+	}
+}
+
+// Add records article as a member of the cluster clusterID, which it creates if necessary.
+func (index *Index) Add(clusterID int64, article Article) {
+	cluster := index.clustersByID[clusterID]
+	if cluster == nil {
+		cluster = &state{id: clusterID}
+		index.clustersByID[clusterID] = cluster
+	}
+	previousSurname := cluster.person.Surname
+	cluster.addArticle(article)
+	added := &posting{publishedAt: article.PublishedAt.Unix(), cluster: cluster, titleWords: article.Analysis.TitleWords}
+	if cluster.person.Surname != previousSurname {
+		index.bySurname.insertPosting(cluster.person.Surname, added)
+	}
+	// Syndicated copies repeat a title, and one posting per cluster is enough.
+	if title := (clusterTitle{clusterID, strings.Join(added.titleWords, " ")}); !index.indexedTitles[title] {
+		index.indexedTitles[title] = true
+		for _, word := range added.titleWords {
+			index.byTitleWord.insertPosting(word, added)
+		}
+	}
+}
+
+// Match applies the title rule and then the same-deal rule. It doesn't change the index.
+func (index *Index) Match(article Article) Match {
+	if article.Analysis.Person.IsZero() {
+		article.Analysis.Person = index.identifyPerson(article)
+	}
+	cluster := index.matchByTitle(article)
+	if cluster == nil {
+		cluster = index.matchByDeal(article)
+	}
+	if cluster == nil {
+		return Match{Analysis: article.Analysis}
+	}
+	return Match{ClusterID: cluster.id, IsFound: true, Analysis: article.Analysis}
+}
+
+// identifyPerson returns the person of an open cluster that has one of the article's possible surnames and clubs.
+func (index *Index) identifyPerson(article Article) headline.Person {
+	for _, surname := range article.Analysis.PossibleSurnames {
+		for _, candidate := range index.bySurname.findPostings(surname, article.PublishedAt) {
+			if candidate.cluster.acceptsArticle(article) && candidate.cluster.sharesClub(article.Analysis) {
+				return candidate.cluster.person
+			}
+		}
+	}
+	return headline.Person{}
+}
+
+// matchByTitle returns the cluster with the most similar title among those that share a topic
+// and are not about a different person, or nil. The oldest wins a tie.
+func (index *Index) matchByTitle(article Article) *state {
+	var best *state
+	maxSimilarity := minTitleSimilarity
+	for _, list := range index.findTitleCandidates(article) {
+		for _, candidate := range list {
+			cluster := candidate.cluster
+			if cluster.hasDifferentPerson(article.Analysis) || !cluster.sharesTopic(article.Analysis) {
+				continue
+			}
+			similarity := computeJaccardIndex(article.Analysis.TitleWords, candidate.titleWords)
+			isBetter := similarity > maxSimilarity || similarity == maxSimilarity && (best == nil || compareAge(cluster, best) < 0)
+			if isBetter && cluster.acceptsArticle(article) {
+				best, maxSimilarity = cluster, similarity
+			}
+		}
+	}
+	return best
+}
+
+// findTitleCandidates returns the posting lists of the title's rarest words. A similar title shares at least
+// half of the words, so it must appear in any selection of more than half of the lists.
+func (index *Index) findTitleCandidates(article Article) [][]*posting {
+	lists := make([][]*posting, len(article.Analysis.TitleWords))
+	for position, word := range article.Analysis.TitleWords {
+		lists[position] = index.byTitleWord.findPostings(word, article.PublishedAt)
+	}
+	slices.SortFunc(lists, func(left, right []*posting) int { return len(left) - len(right) })
+	return lists[:min(len(lists), len(lists)/2+1)]
+}
+
+// matchByDeal returns the largest cluster about the same person that has no different buyer, or nil.
+// The oldest wins a tie.
+func (index *Index) matchByDeal(article Article) *state {
+	var best *state
+	for _, candidate := range index.bySurname.findPostings(article.Analysis.Person.Surname, article.PublishedAt) {
+		cluster := candidate.cluster
+		if !cluster.acceptsArticle(article) || !cluster.hasSamePerson(article.Analysis) || cluster.hasDifferentBuyer(article.Analysis) {
+			continue
+		}
+		if best == nil || cmp.Or(best.articleCount-cluster.articleCount, compareAge(cluster, best)) < 0 {
+			best = cluster
+		}
+	}
+	return best
+}
+
+// compareAge orders clusters oldest first.
+func compareAge(left, right *state) int {
+	return cmp.Or(left.firstSeen.Compare(right.firstSeen), cmp.Compare(left.id, right.id))
+}
+
+// computeJaccardIndex requires sorted, non-empty lists of distinct words.
+func computeJaccardIndex(left, right []string) float64 {
+	totalCount, sharedCount := len(left)+len(right), 0
+	for len(left) > 0 && len(right) > 0 {
+		switch order := strings.Compare(left[0], right[0]); {
+		case order < 0:
+			left = left[1:]
+		case order > 0:
+			right = right[1:]
+		default:
+			left, right, sharedCount = left[1:], right[1:], sharedCount+1
+		}
+	}
+	return float64(sharedCount) / float64(totalCount-sharedCount)
+}

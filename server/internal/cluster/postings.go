@@ -1,0 +1,33 @@
+package cluster
+
+import (
+	"slices"
+	"sort"
+	"time"
+)
+
+// posting refers from a word to an article that contains it.
+type posting struct {
+	publishedAt int64
+	cluster     *state
+	titleWords  []string
+}
+
+// postingLists is an inverted index. Each list is ordered by time, so a lookup skips expired clusters.
+type postingLists map[string][]*posting
+
+func (lists postingLists) insertPosting(key string, inserted *posting) {
+	list := lists[key]
+	lists[key] = slices.Insert(list, countUntil(list, inserted.publishedAt), inserted)
+}
+
+// findPostings returns the postings of key within FeedWindow of instant, which include those of every open cluster.
+func (lists postingLists) findPostings(key string, instant time.Time) []*posting {
+	list := lists[key]
+	return list[countUntil(list, instant.Add(-FeedWindow).Unix()-1):countUntil(list, instant.Add(FeedWindow).Unix())]
+}
+
+// countUntil returns the number of postings published at or before unixSeconds.
+func countUntil(list []*posting, unixSeconds int64) int {
+	return sort.Search(len(list), func(index int) bool { return list[index].publishedAt > unixSeconds })
+}

@@ -1,0 +1,51 @@
+package cluster
+
+import (
+	"slices"
+
+	"swoop/internal/headline"
+)
+
+// minContradictingSourceCount is how many other sources must contradict a single source's report to discredit it.
+const minContradictingSourceCount = 2
+
+// stageRanks orders the stages: a report replaces a stage of a lower rank.
+var stageRanks = map[headline.Stage]int{
+	headline.StageRumour:      1,
+	headline.StageNegotiating: 2,
+	headline.StageAgreed:      3,
+	headline.StageCancelled:   4,
+	headline.StageConfirmed:   5,
+}
+
+// deriveStage replays the credible reports among articles, which are ordered oldest first.
+func deriveStage(articles []Article) (stage headline.Stage, articleID int64) {
+	for index, article := range articles {
+		reported := article.Analysis.Stage
+		isRevived := stage == headline.StageCancelled && (reported == headline.StageNegotiating || reported == headline.StageAgreed)
+		if (stageRanks[reported] > stageRanks[stage] || isRevived) && isCredible(articles, index) {
+			stage, articleID = reported, article.ID
+		}
+	}
+	return stage, articleID
+}
+
+// isCredible reports whether a second source gives the stage of articles[index], or fewer than two other sources
+// have since reported a lower stage. Rumours contradict nothing, because publishers repeat them late.
+func isCredible(articles []Article, index int) bool {
+	report := articles[index]
+	isCorroborated := slices.ContainsFunc(articles, func(other Article) bool {
+		return other.SourceID != report.SourceID && other.Analysis.Stage == report.Analysis.Stage
+	})
+	if isCorroborated {
+		return true
+	}
+	var contradictingSourceIDs []string
+	for _, later := range articles[index+1:] {
+		rank := stageRanks[later.Analysis.Stage]
+		if later.SourceID != report.SourceID && stageRanks[headline.StageRumour] < rank && rank < stageRanks[report.Analysis.Stage] {
+			contradictingSourceIDs = appendDistinct(contradictingSourceIDs, later.SourceID)
+		}
+	}
+	return len(contradictingSourceIDs) < minContradictingSourceCount
+}

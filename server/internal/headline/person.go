@@ -1,0 +1,107 @@
+package headline
+
+import (
+	"slices"
+
+	"golang.org/x/text/cases"
+	"golang.org/x/text/language"
+)
+
+// maxFamousRank is the lowest popularity at which a surname alone identifies a player without his club.
+const maxFamousRank = 1000
+
+// candidate is one person with all of the article's mentions of them, in reading order.
+type candidate struct {
+	mentions []*mention
+	// fullest is the mention with the most words.
+	fullest *mention
+	// entity is nil for a person who is unlisted or can't be told from namesakes.
+	entity *entity
+	// isAtNamedClub is true when the article names the club that the catalogue gives for the player.
+	isAtNamedClub bool
+}
+
+// groupPeople joins each surname to the full name that contains it, and identifies the result.
+func (article *article) groupPeople() []*candidate {
+	var candidates []*candidate
+	for _, current := range article.mentions {
+		if !current.isPerson() && current.kind != entityCommentator {
+			continue
+		}
+		index := slices.IndexFunc(candidates, func(person *candidate) bool { return person.matchesMention(current) })
+		if index < 0 {
+			candidates = append(candidates, &candidate{mentions: []*mention{current}, fullest: current})
+			continue
+		}
+		person := candidates[index]
+		person.mentions = append(person.mentions, current)
+		if len(current.words) > len(person.fullest.words) && !person.fullest.isListedFullName() && !current.isUncertain {
+			person.fullest = current
+		}
+	}
+	for _, person := range candidates {
+		article.identifyPerson(person)
+	}
+	return candidates
+}
+
+func (mention *mention) isListedFullName() bool {
+	return len(mention.words) > 1 && len(mention.entities) == 1
+}
+
+func (person *candidate) matchesMention(other *mention) bool {
+	if person.fullest.isListedFullName() && other.isListedFullName() {
+		return person.fullest.entities[0] == other.entities[0]
+	}
+	return containsWords(person.fullest.words, other.words) || containsWords(other.words, person.fullest.words)
+}
+
+// identifyPerson chooses among namesakes: the player of a named club, else a manager or commentator who is not
+// being signed, else the bearer of the full name, else the only famous bearer of the surname.
+func (article *article) identifyPerson(person *candidate) {
+	namesakes, words := person.fullest.entities, person.fullest.words
+	conditions := []func(*entity) bool{
+		func(namesake *entity) bool { return article.namesClub(namesake.topic.ClubID) },
+		func(namesake *entity) bool {
+			return namesake.kind == entityManager && article.isAboutManagerJob() ||
+				namesake.kind != entityPlayer && !person.hasLabel(labelSubject)
+		},
+		func(namesake *entity) bool {
+			return slices.Equal(namesake.nameWords, words) || person.fullest.isListedFullName()
+		},
+		func(namesake *entity) bool {
+			isFamous := namesake.topic.PopularityRank <= maxFamousRank || namesake.topic.ClubID == ""
+			return len(namesakes) == 1 && isFamous
+		},
+	}
+	for _, condition := range conditions {
+		if index := slices.IndexFunc(namesakes, condition); index >= 0 {
+			person.entity = namesakes[index]
+			person.isAtNamedClub = article.namesClub(person.entity.topic.ClubID)
+			return
+		}
+	}
+}
+
+func (person *candidate) hasKind(kind entityKind) bool {
+	return person.entity != nil && person.entity.kind == kind
+}
+
+func (person *candidate) buildPerson() Person {
+	words := person.fullest.words
+	built := Person{Name: person.fullest.original}
+	if person.fullest.field.isCaseless {
+		built.Name = cases.Title(language.Und).String(built.Name)
+	}
+	hasGivenName := person.fullest.hasGivenName
+	if person.entity != nil {
+		words = person.entity.nameWords
+		built.Name, built.TopicID = person.entity.topic.Name, person.entity.topic.ID
+		hasGivenName = hasGivenName || person.isAtNamedClub
+	}
+	built.Surname = words[len(words)-1]
+	if hasGivenName && len(words) > 1 {
+		built.GivenName = words[0]
+	}
+	return built
+}

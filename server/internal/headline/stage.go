@@ -1,0 +1,101 @@
+package headline
+
+import (
+	"slices"
+
+	"swoop/internal/headline/phrase"
+)
+
+// stagesByPrecedence orders the stages for a clause that has wording for several: the last one wins.
+var stagesByPrecedence = []Stage{"", StageRumour, StageNegotiating, StageAgreed, StageConfirmed, StageCancelled}
+
+// detectStage reads the title, and the description's first clause if the title gives no stage.
+func (article *article) detectStage() Stage {
+	title, description := article.fields[fieldTitle], article.fields[fieldDescription]
+	var stage Stage
+	for _, clause := range article.listSubjectClauses(title) {
+		if stage == "" || stage == StageRumour {
+			stage = chooseStage(stage, title.readClauseStage(clause))
+		}
+	}
+	if lead, isFound := article.findLeadClause(); isFound && stage == "" {
+		stage = description.readClauseStage(lead)
+	}
+	return stage
+}
+
+// findLeadClause returns the description's first clause if it names the subject.
+func (article *article) findLeadClause() (span, bool) {
+	description := article.fields[fieldDescription]
+	lead := description.splitClauses()[0]
+	return lead, article.subject != nil && article.subject.isNamedIn(description, lead)
+}
+
+func (field *field) readClauseStage(clause span) Stage {
+	var stage Stage
+	for _, match := range field.matches {
+		if clause.contains(match.Target) && slices.Contains(stagesByPrecedence, Stage(match.Label)) &&
+			!field.isCoveredBy(labelNotStage, match.Target) {
+			stage = chooseStage(stage, field.applyHedges(match, clause))
+		}
+	}
+	return stage
+}
+
+// applyHedges lowers the stage of match for a question, or for a negation or hedge earlier in its sentence.
+func (field *field) applyHedges(match phrase.Match, clause span) Stage {
+	stage, sentence := Stage(match.Label), field.findSentence(match.Target)
+	preceding := span{max(sentence.start, clause.start), match.Target}
+	isHedgedBy := func(label phrase.Label) bool {
+		return slices.ContainsFunc(field.matches, func(hedge phrase.Match) bool {
+			return hedge.Label == label && preceding.contains(hedge.Start)
+		})
+	}
+	isQuestion := sentence.end < len(field.tokens) && field.tokens[sentence.end].Text == "?"
+	switch {
+	case stage == StageRumour:
+		return stage
+	case isHedgedBy(labelNegation):
+		return ""
+	case isQuestion || isHedgedBy(labelSpeculation):
+		return StageRumour
+	case isHedgedBy(labelNearly):
+		return StageNegotiating
+	case isHedgedBy(labelImminent):
+		return precedingStages[stage]
+	}
+	return stage
+}
+
+// precedingStages gives the stage of a deal that is about to reach another: "set to sign" is agreed.
+var precedingStages = map[Stage]Stage{
+	StageNegotiating: StageRumour,
+	StageAgreed:      StageNegotiating,
+	StageConfirmed:   StageAgreed,
+}
+
+// findSentence returns the tokens around index up to the nearest punctuation marks other than commas.
+func (field *field) findSentence(index int) span {
+	isBoundary := func(token phrase.Token) bool { return token.IsPunctuation && token.Text != "," }
+	sentence := span{index, index}
+	for sentence.start > 0 && !isBoundary(field.tokens[sentence.start-1]) {
+		sentence.start--
+	}
+	for sentence.end < len(field.tokens) && !isBoundary(field.tokens[sentence.end]) {
+		sentence.end++
+	}
+	return sentence
+}
+
+func (field *field) isCoveredBy(label phrase.Label, index int) bool {
+	return slices.ContainsFunc(field.matches, func(match phrase.Match) bool {
+		return match.Label == label && span{match.Start, match.End}.contains(index)
+	})
+}
+
+func chooseStage(left, right Stage) Stage {
+	if slices.Index(stagesByPrecedence, right) > slices.Index(stagesByPrecedence, left) {
+		return right
+	}
+	return left
+}
