@@ -8,8 +8,8 @@ import (
 	"github.com/caarlos0/env/v11"
 )
 
-// minDatabaseConnections leaves room for requests while every job holds its lock and a transaction.
-const minDatabaseConnections = 12
+// MinDatabaseConnections leaves room for requests while every job holds its lock and a transaction.
+const MinDatabaseConnections = 12
 
 // Database holds the settings that every command with a database needs.
 type Database struct {
@@ -32,8 +32,8 @@ func LoadDatabase(environment map[string]string) (Database, error) {
 }
 
 func (d Database) validate() error {
-	if d.MaxConnections < minDatabaseConnections {
-		return fmt.Errorf("DATABASE_MAX_CONNECTIONS is %d: expected at least %d", d.MaxConnections, minDatabaseConnections)
+	if d.MaxConnections < MinDatabaseConnections {
+		return fmt.Errorf("DATABASE_MAX_CONNECTIONS is %d: expected at least %d", d.MaxConnections, MinDatabaseConnections)
 	}
 	return nil
 }
