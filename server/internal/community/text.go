@@ -20,7 +20,7 @@ var (
 	titleRule   = textRule{"title", 5, 140, "At least 5 characters", "At most 140 characters"}
 	bodyRule    = textRule{"body", 0, 4000, "", "At most 4,000 characters"}
 	linkRule    = textRule{"link", 0, 2000, "", "At most 2,000 characters"}
-	optionRule  = textRule{"options", 0, 60, "", "Options can have at most 60 characters"}
+	optionRule  = textRule{"options", 0, 60, "", "At most 60 characters"}
 	commentRule = textRule{"text", 1, 1000, "Write a comment", "At most 1,000 characters"}
 	tagRule     = textRule{"text", 2, 40, "At least 2 characters", "At most 40 characters"}
 )
