@@ -10,6 +10,5 @@ import (
 
 // createSampleData is idempotent, so a restart duplicates nothing.
 func createSampleData(ctx context.Context, server *app.App) error {
-	_, err := sampleaccounts.CreateAccounts(server.DB.WithContext(ctx), time.Now())
-	return err
+	return sampleaccounts.CreateAccounts(server.DB.WithContext(ctx), time.Now())
 }

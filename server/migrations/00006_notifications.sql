@@ -6,6 +6,7 @@ CREATE TABLE devices (
     session_id         uuid REFERENCES sessions (id) ON DELETE SET NULL,
     blocked_topic_ids  text[] NOT NULL,
     blocked_source_ids text[] NOT NULL,
+    is_registered      boolean NOT NULL,
     registered_at      timestamptz NOT NULL
 );
 CREATE INDEX devices_session_id_index ON devices (session_id);

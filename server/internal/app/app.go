@@ -16,6 +16,7 @@ import (
 	"swoop/internal/database"
 	"swoop/internal/feed"
 	"swoop/internal/httpapi"
+	"swoop/internal/realtime"
 	"swoop/internal/scheduler"
 )
 
@@ -24,6 +25,7 @@ type App struct {
 	DB             *gorm.DB
 	Services       httpapi.Services
 	Scheduler      *scheduler.Scheduler
+	Hub            *realtime.Hub
 	Handler        http.Handler
 	MetricsHandler http.Handler
 
@@ -38,15 +40,16 @@ func New(ctx context.Context, settings config.Config, dependencies Dependencies)
 	if err != nil {
 		return nil, err
 	}
-	app := &App{DB: db, logger: dependencies.Logger}
+	app := &App{DB: db, Hub: realtime.NewHub(dependencies.Logger), logger: dependencies.Logger}
 	if err := app.initialize(ctx, settings, dependencies); err != nil {
 		return nil, errors.Join(err, database.Close(db))
 	}
 	return app, nil
 }
 
-// Close releases the database connections.
+// Close closes the WebSockets and the database connections.
 func (a *App) Close() error {
+	a.Hub.Close()
 	a.stopListener()
 	a.listening.Wait()
 	return database.Close(a.DB)
@@ -60,6 +63,9 @@ func (a *App) initialize(ctx context.Context, settings config.Config, dependenci
 		return err
 	}
 	registry := prometheus.NewRegistry()
+	registry.MustRegister(prometheus.NewGaugeFunc(
+		prometheus.GaugeOpts{Name: "swoop_open_sockets", Help: "WebSockets that are open on this replica."},
+		func() float64 { return float64(a.Hub.CountSockets()) }))
 	a.MetricsHandler = promhttp.HandlerFor(prometheus.Gatherers{prometheus.DefaultGatherer, registry},
 		promhttp.HandlerOpts{ErrorHandling: promhttp.ContinueOnError})
 	a.Scheduler = scheduler.New(a.DB, dependencies.Now, a.logger, registry, buildJobs(a.DB, a.Services, dependencies))
@@ -69,7 +75,7 @@ func (a *App) initialize(ctx context.Context, settings config.Config, dependenci
 		return err
 	}
 	a.Handler, err = httpapi.NewHandler(a.Services, httpapi.Options{
-		Logger: a.logger, Registerer: registry, Cache: cache, TrustedProxies: settings.TrustedProxies,
+		Logger: a.logger, Registerer: registry, Cache: cache, Realtime: a.Hub, TrustedProxies: settings.TrustedProxies,
 	})
 	if err != nil {
 		return err
@@ -78,7 +84,7 @@ func (a *App) initialize(ctx context.Context, settings config.Config, dependenci
 		Channel:        feed.ChangeChannel,
 		OnNotification: func(context.Context, string) { cache.Invalidate() },
 		OnReconnect:    cache.Invalidate,
-	})
+	}, httpapi.NewCommunitySubscription(a.Hub, a.logger))
 }
 
 func (a *App) startListener(ctx context.Context, databaseURL string, subscriptions ...database.Subscription) error {

@@ -23,6 +23,7 @@ func buildJobs(db *gorm.DB, services httpapi.Services, dependencies Dependencies
 	}
 	return []scheduler.Job{
 		{Name: "notify", Interval: time.Minute, Run: services.Notifications.NotifyProminentClusters},
+		{Name: "post-activity", Interval: time.Minute, Run: services.Community.RefreshPostActivity},
 		{Name: "subscriptions", Interval: 10 * time.Minute, Run: services.Billing.RefreshGooglePurchases},
 		{Name: "retention", Interval: time.Hour, Run: deleteExpiredData},
 	}

@@ -7,11 +7,13 @@ import (
 
 	"swoop/internal/account"
 	"swoop/internal/billing"
+	"swoop/internal/community"
 	"swoop/internal/config"
 	"swoop/internal/feed"
 	"swoop/internal/feedback"
 	"swoop/internal/httpapi"
 	"swoop/internal/mail"
+	"swoop/internal/moderation"
 	"swoop/internal/notification"
 	"swoop/internal/topic"
 )
@@ -34,8 +36,10 @@ func buildServices(db *gorm.DB, settings config.Config, dependencies Dependencie
 	return httpapi.Services{
 		Accounts:      accounts,
 		Billing:       billing.NewService(db, now, dependencies.Stores),
+		Community:     community.NewService(db, now),
 		Feed:          feed.NewService(db, now),
 		Feedback:      feedback.NewService(db, now),
+		Moderation:    moderation.NewService(db, now),
 		Notifications: notification.NewService(db, now),
 		Topics:        topic.NewService(db),
 		PingDatabase:  func(ctx context.Context) error { return db.WithContext(ctx).Exec("SELECT 1").Error },

@@ -15,10 +15,10 @@ import (
 // ErrMalformedURL reports a database address that cannot be parsed.
 var ErrMalformedURL = errors.New("DATABASE_URL is malformed: expected postgres://USER:PASSWORD@HOST:5432/DATABASE")
 
-// SQLSTATE classes: connection exception, insufficient resources, operator intervention.
-var unavailableClasses = []string{"08", "53", "57"}
+// SQLSTATE classes: connection exception, transaction rollback, insufficient resources, operator intervention.
+var unavailableClasses = []string{"08", "40", "53", "57"}
 
-// IsUnavailable reports whether err is a lost or refused connection, so that a retry can succeed.
+// IsUnavailable reports whether err is a lost or refused connection or a deadlock, so that a retry can succeed.
 func IsUnavailable(err error) bool {
 	if _, ok := errors.AsType[*pgconn.ConnectError](err); ok {
 		return true

@@ -8,6 +8,7 @@ import (
 	"strconv"
 
 	"github.com/gin-gonic/gin"
+	"gorm.io/gorm"
 
 	"swoop/api"
 	"swoop/internal/apperror"
@@ -18,9 +19,10 @@ import (
 const statusClientClosedRequest = 499
 
 var (
-	errMalformedRequest = apperror.New(apperror.Invalid, "malformed_request", "The request couldn't be read.")
-	errRouteNotFound    = apperror.New(apperror.NotFound, "not_found", "There's nothing at this address.")
-	errUnavailable      = apperror.New(apperror.Unavailable, "unavailable", "Swoop is busy right now. Try again in a moment.")
+	errMalformedRequest   = apperror.New(apperror.Invalid, "malformed_request", "The request couldn't be read.")
+	errRouteNotFound      = apperror.New(apperror.NotFound, "not_found", "There's nothing at this address.")
+	errConcurrentDeletion = apperror.New(apperror.NotFound, "not_found", "That has just been deleted.")
+	errUnavailable        = apperror.New(apperror.Unavailable, "unavailable", "Swoop is busy right now. Try again in a moment.")
 )
 
 var statusByKind = map[apperror.Kind]int{
@@ -42,6 +44,8 @@ func writeError(c *gin.Context, err error) {
 	switch {
 	case ok:
 		writeClientError(c, clientError)
+	case errors.Is(err, gorm.ErrForeignKeyViolated):
+		writeClientError(c, errConcurrentDeletion)
 	case errors.Is(c.Request.Context().Err(), context.Canceled):
 		c.AbortWithStatus(statusClientClosedRequest)
 	case c.Request.Context().Err() != nil || database.IsUnavailable(err):

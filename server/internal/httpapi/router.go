@@ -19,6 +19,7 @@ type Options struct {
 	Logger     *slog.Logger
 	Registerer prometheus.Registerer
 	Cache      *ResponseCache
+	Realtime   http.Handler
 	// TrustedProxies lists the CIDR ranges whose X-Forwarded-For header is believed.
 	TrustedProxies []string
 }
@@ -53,7 +54,12 @@ func NewHandler(services Services, options Options) (http.Handler, error) {
 		validateEncoding,
 		validateSchema(routes),
 	))
-	return gzhttp.GzipHandler(engine), nil
+
+	// The WebSocket bypasses compression, the request timeout and the request metrics.
+	mux := http.NewServeMux()
+	mux.Handle("GET /v1/realtime", options.Realtime)
+	mux.Handle("/", gzhttp.GzipHandler(engine))
+	return mux, nil
 }
 
 func registerOperations(implementation api.StrictServerInterface, router gin.IRouter) {

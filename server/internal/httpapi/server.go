@@ -6,8 +6,10 @@ import (
 	"swoop/api"
 	"swoop/internal/account"
 	"swoop/internal/billing"
+	"swoop/internal/community"
 	"swoop/internal/feed"
 	"swoop/internal/feedback"
+	"swoop/internal/moderation"
 	"swoop/internal/notification"
 	"swoop/internal/topic"
 )
@@ -16,8 +18,10 @@ import (
 type Services struct {
 	Accounts      *account.Service
 	Billing       *billing.Service
+	Community     *community.Service
 	Feed          *feed.Service
 	Feedback      *feedback.Service
+	Moderation    *moderation.Service
 	Notifications *notification.Service
 	Topics        *topic.Service
 

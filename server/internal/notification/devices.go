@@ -39,6 +39,7 @@ type device struct {
 	SessionID        *uuid.UUID
 	BlockedTopicIDs  pq.StringArray `gorm:"type:text[]"`
 	BlockedSourceIDs pq.StringArray `gorm:"type:text[]"`
+	IsRegistered     bool
 	RegisteredAt     time.Time
 }
 
@@ -64,13 +65,17 @@ func (s *Service) RegisterDevice(ctx context.Context, registration Registration)
 		// A nil array would be stored as NULL.
 		BlockedTopicIDs:  append(pq.StringArray{}, registration.BlockedTopicIDs...),
 		BlockedSourceIDs: append(pq.StringArray{}, registration.BlockedSourceIDs...),
+		IsRegistered:     true,
 		RegisteredAt:     s.now(),
 	}).Error
 }
 
-// UnregisterDevice deletes the device, if it exists, and its notifications.
+// UnregisterDevice forgets the device's session and blocks. Its row stays, so that registering
+// again does not reset the daily limit.
 func (s *Service) UnregisterDevice(ctx context.Context, token string) error {
-	return s.db.WithContext(ctx).Where("token_hash = ?", hashToken(token)).Delete(&device{}).Error
+	return s.db.WithContext(ctx).Model(&device{}).Where("token_hash = ?", hashToken(token)).Updates(map[string]any{
+		"is_registered": false, "session_id": nil, "blocked_topic_ids": "{}", "blocked_source_ids": "{}",
+	}).Error
 }
 
 // ListPendingClusterIDs returns the clusters of the device's unacknowledged, unexpired notifications.
@@ -108,7 +113,7 @@ func (s *Service) DeleteExpiredRows(ctx context.Context) error {
 }
 
 func selectDeviceID(db *gorm.DB, token string) *gorm.DB {
-	return db.Model(&device{}).Select("id").Where("token_hash = ?", hashToken(token))
+	return db.Model(&device{}).Select("id").Where("token_hash = ? AND is_registered", hashToken(token))
 }
 
 func hashToken(token string) []byte {

@@ -24,7 +24,8 @@ LEFT JOIN users ON users.id = sessions.user_id
 LEFT JOIN device_counts ON device_counts.device_id = devices.id
 LEFT JOIN user_counts ON user_counts.user_id = users.id
 LEFT JOIN user_blocks ON user_blocks.user_id = users.id
-WHERE users.push_threshold IS DISTINCT FROM 'off'
+WHERE devices.is_registered
+  AND users.push_threshold IS DISTINCT FROM 'off'
   AND coalesce(device_counts.sent_count, 0) < @daily_limit
   AND coalesce(user_counts.sent_count, 0) < @daily_limit
   AND NOT devices.blocked_topic_ids && @topic_ids
