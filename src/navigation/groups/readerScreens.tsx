@@ -1,4 +1,11 @@
 import type { PathConfigMap } from '@react-navigation/native';
+import type { LegalDocumentName } from '../../components/settings/legalDocuments';
+import { ChooseClubsScreen } from '../../screens/onboarding/ChooseClubsScreen';
+import { WelcomeScreen } from '../../screens/onboarding/WelcomeScreen';
+import { BlockedScreen } from '../../screens/settings/BlockedScreen';
+import { FeedbackScreen } from '../../screens/settings/FeedbackScreen';
+import { LegalScreen } from '../../screens/settings/LegalScreen';
+import { SettingsScreen } from '../../screens/settings/SettingsScreen';
 import { Stack } from '../stack';
 
 export type ReaderParamList = {
@@ -9,9 +16,18 @@ export type ReaderParamList = {
   Blocked: undefined;
   Settings: undefined;
   Feedback: undefined;
-  Legal: undefined;
+  Legal: { document?: LegalDocumentName } | undefined;
 };
 
 export const readerLinks: PathConfigMap<ReaderParamList> = {};
 
-export const readerScreens = <Stack.Group>{null}</Stack.Group>;
+export const readerScreens = (
+  <Stack.Group>
+    <Stack.Screen name="Welcome" component={WelcomeScreen} />
+    <Stack.Screen name="ChooseClubs" component={ChooseClubsScreen} />
+    <Stack.Screen name="Blocked" component={BlockedScreen} />
+    <Stack.Screen name="Settings" component={SettingsScreen} />
+    <Stack.Screen name="Feedback" component={FeedbackScreen} />
+    <Stack.Screen name="Legal" component={LegalScreen} />
+  </Stack.Group>
+);

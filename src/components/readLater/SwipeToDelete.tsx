@@ -1,0 +1,54 @@
+import Trash from 'lucide-react-native/icons/trash-2';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Pressable } from 'react-native-gesture-handler';
+import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
+import { colors, spacing } from '../../styles';
+import { AppText, Icon } from '../ui';
+
+interface SwipeToDeleteProps {
+  onDelete: () => void;
+  children: ReactNode;
+}
+
+/** Reveals a Delete button on a left swipe. `children` must offer an equivalent accessibility action. */
+export function SwipeToDelete({ onDelete, children }: SwipeToDeleteProps) {
+  // The button is mounted only while revealed, so screen readers skip it on closed rows.
+  const [isRevealed, setIsRevealed] = useState(false);
+
+  function renderDeleteAction() {
+    return (
+      <View style={styles.action}>
+        {isRevealed && (
+          <Pressable
+            accessibilityRole="button"
+            onPress={onDelete}
+            style={({ pressed }) => [styles.button, pressed && styles.pressed]}
+          >
+            <Icon icon={Trash} size={20} color="textStrong" />
+            <AppText variant="chip" weight="semiBold" color="textStrong">
+              Delete
+            </AppText>
+          </Pressable>
+        )}
+      </View>
+    );
+  }
+
+  return (
+    <Swipeable
+      overshootRight={false}
+      onSwipeableOpenStartDrag={() => setIsRevealed(true)}
+      onSwipeableClose={() => setIsRevealed(false)}
+      renderRightActions={renderDeleteAction}
+    >
+      {children}
+    </Swipeable>
+  );
+}
+
+const styles = StyleSheet.create({
+  action: { width: 88, backgroundColor: colors.errorFill },
+  button: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.xs },
+  pressed: { opacity: 0.6 },
+});

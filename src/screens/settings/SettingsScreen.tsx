@@ -1,0 +1,38 @@
+import Lock from 'lucide-react-native/icons/lock';
+import Mail from 'lucide-react-native/icons/mail';
+import { ScrollView, StyleSheet } from 'react-native';
+import { version } from '../../../package.json';
+import { OperatorContactRow } from '../../components/settings/OperatorContactRow';
+import { ReadingSettingsSection } from '../../components/settings/ReadingSettingsSection';
+import { AppText, Panel, PanelRow, Screen, ScreenHeader } from '../../components/ui';
+import type { RootScreenProps } from '../../navigation/types';
+import { spacing } from '../../styles';
+
+export function SettingsScreen({ navigation }: RootScreenProps<'Settings'>) {
+  return (
+    <Screen>
+      <ScreenHeader title="Settings" />
+      <ScrollView contentContainerStyle={styles.content}>
+        <ReadingSettingsSection />
+        <Panel title="Swoop">
+          <PanelRow
+            icon={Mail}
+            label="Send feedback"
+            onPress={() => navigation.navigate('Feedback')}
+          />
+          <OperatorContactRow />
+          <PanelRow
+            icon={Lock}
+            label="Privacy and community rules"
+            onPress={() => navigation.navigate('Legal')}
+          />
+        </Panel>
+        <AppText variant="caption" color="textMuted" align="center">{`Swoop ${version}`}</AppText>
+      </ScrollView>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: spacing.gutter, padding: spacing.gutter },
+});
