@@ -50,9 +50,11 @@ CREATE TABLE source_blocks (
     PRIMARY KEY (user_id, source_id)
 );
 
+-- cluster_id has no foreign key: retention can remove a cluster that a signed-out reader saved,
+-- and signing in must not take it from their device.
 CREATE TABLE saved_clusters (
     user_id    uuid NOT NULL REFERENCES users (id) ON DELETE CASCADE,
-    cluster_id bigint NOT NULL REFERENCES clusters (id) ON DELETE CASCADE,
+    cluster_id bigint NOT NULL,
     saved_at   timestamptz,
     changed_at timestamptz NOT NULL,
     PRIMARY KEY (user_id, cluster_id)

@@ -3,6 +3,7 @@ import { create } from 'zustand';
 import { createJSONStorage, persist, type StateStorage } from 'zustand/middleware';
 import type { Profile, Session } from '../api';
 import { profileSchema } from './schemas';
+import { showToast } from './toastStore';
 
 interface SessionState {
   /** `token` and `profile` are both null while signed out. */
@@ -11,7 +12,8 @@ interface SessionState {
   startSession: (session: Pick<Session, 'token' | 'profile'>) => void;
   /** Ignores the profile of another user, which a response can hold after a sign-out. */
   setProfile: (profile: Profile) => void;
-  /** Returns to signed-out use. The device's data and unsynced operations stay. */
+  endSession: () => void;
+  /** Ends a session that the server rejected. The device's data and unsynced operations stay. */
   expireSession: () => void;
 }
 
@@ -30,8 +32,12 @@ export const useSessionStore = create<SessionState>()(
           set({ profile });
         }
       },
-      expireSession: () => {
+      endSession: () => {
         set({ token: null, profile: null });
+      },
+      expireSession: () => {
+        get().endSession();
+        showToast('Your session has ended. Sign in again to sync.');
       },
     }),
     {
@@ -55,6 +61,10 @@ export async function hydrateSessionStore(secureStorage: StateStorage): Promise<
 
 export function selectIsSignedIn({ token }: SessionState): boolean {
   return token !== null;
+}
+
+export function selectHasDisplayName({ profile }: SessionState): boolean {
+  return profile?.displayName !== undefined;
 }
 
 /** Reads `adFreeUntil` rather than `adFree`, so that a cached profile expires offline too. */
