@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { z } from 'zod';
 import { create } from 'zustand';
-import type { Cluster, Post, SavedItemReference, SavedItemType } from '../api';
+import type { Cluster, Post, SavedItemType } from '../api';
 import { clusterSchema, postSchema, timestampSchema } from './schemas';
 import { useSyncStore, type SyncChange } from './syncStore';
 
@@ -33,11 +33,14 @@ interface SavedItemsState {
 // costs one item.
 const STORAGE_KEY_PREFIX = 'savedItems:v1:';
 
-export function getSavedItemKey({ itemType, itemId }: SavedItemReference): string {
+export function getSavedItemKey({
+  itemType,
+  itemId,
+}: Pick<SavedItem, 'itemType' | 'itemId'>): string {
   return `${STORAGE_KEY_PREFIX}${itemType}:${itemId}`;
 }
 
-export function buildSaveChange({ itemType, itemId, savedAt }: SavedItemReference): SyncChange {
+export function buildSaveChange({ itemType, itemId, savedAt }: SavedItem): SyncChange {
   return { action: itemType === 'cluster' ? 'saveCluster' : 'savePost', itemId, savedAt };
 }
 

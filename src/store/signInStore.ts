@@ -20,6 +20,10 @@ export type CodeRequest = z.infer<typeof codeRequestSchema>;
 
 /** The latest code that this device asked for. Persisted, because its link can cold-start the app. */
 export const useCodeRequestStore = createPersistedStore(
-  { name: 'codeRequest', version: 1, schema: z.object({ codeRequest: codeRequestSchema.nullable().catch(null) }) },
+  {
+    name: 'codeRequest',
+    version: 1,
+    schema: z.object({ codeRequest: codeRequestSchema.nullable().catch(null) }),
+  },
   set => ({ setCodeRequest: (codeRequest: CodeRequest | null) => set({ codeRequest }) }),
 );

@@ -1,10 +1,24 @@
-import type { PathConfigMap } from '@react-navigation/native';
+import type { NavigatorScreenParams, PathConfigMap } from '@react-navigation/native';
+import { EditProfileScreen } from '../../screens/profile/EditProfileScreen';
+import { SignInNavigator, type SignInParamList } from '../SignInNavigator';
 import { Stack } from '../stack';
 
 export type AuthParamList = {
-  SignIn: undefined;
+  SignIn: NavigatorScreenParams<SignInParamList> | undefined;
+  EditProfile: undefined;
 };
 
-export const authLinks: PathConfigMap<AuthParamList> = { SignIn: 'sign-in' };
+export const authLinks: PathConfigMap<AuthParamList> = {
+  SignIn: { initialRouteName: 'Credentials', screens: { EnterCode: 'sign-in' } },
+};
 
-export const authScreens = <Stack.Group>{null}</Stack.Group>;
+export const authScreens = (
+  <Stack.Group>
+    <Stack.Screen
+      name="SignIn"
+      component={SignInNavigator}
+      options={{ presentation: 'fullScreenModal' }}
+    />
+    <Stack.Screen name="EditProfile" component={EditProfileScreen} />
+  </Stack.Group>
+);

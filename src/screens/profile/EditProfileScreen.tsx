@@ -1,0 +1,46 @@
+import { StyleSheet, View } from 'react-native';
+import { Monogram } from '../../components/artwork';
+import { DISPLAY_NAME_FIELD_PROPS } from '../../components/auth/fieldProps';
+import { FormError } from '../../components/auth/FormError';
+import {
+  Button,
+  FormScreen,
+  FormTextField,
+  OfflineBanner,
+  ScreenHeader,
+} from '../../components/ui';
+import { useDisplayNameForm } from '../../hooks/useDisplayNameForm';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import type { RootScreenProps } from '../../navigation/types';
+import { useSessionStore } from '../../store/sessionStore';
+import { spacing } from '../../styles';
+
+export function EditProfileScreen({ navigation }: RootScreenProps<'EditProfile'>) {
+  const userId = useSessionStore(state => state.profile?.id ?? '');
+  const isOnline = useIsOnline();
+  const { form, submitForm, isPending } = useDisplayNameForm({
+    onSuccess: () => navigation.goBack(),
+  });
+  return (
+    <FormScreen header={<ScreenHeader title="Edit profile" />}>
+      <OfflineBanner message="You're offline. Connect to change your name." hasMargins={false} />
+      <View style={styles.avatar}>
+        <Monogram id={userId} name={form.watch('displayName')} size={88} />
+      </View>
+      <FormTextField
+        {...DISPLAY_NAME_FIELD_PROPS}
+        control={form.control}
+        name="displayName"
+        hint="Shown on all your posts and comments"
+        autoFocus
+        onSubmitEditing={submitForm}
+      />
+      <FormError message={form.formState.errors.root?.message} />
+      <Button label="Save" isLoading={isPending} disabled={!isOnline} onPress={submitForm} />
+    </FormScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  avatar: { alignItems: 'center', paddingVertical: spacing.sm },
+});

@@ -1,0 +1,45 @@
+import { useNavigation } from '@react-navigation/native';
+import AtSign from 'lucide-react-native/icons/at-sign';
+import Settings from 'lucide-react-native/icons/settings';
+import { ProfileIdentity } from '../../components/profile/ProfileIdentity';
+import { SignedOutProfile } from '../../components/profile/SignedOutProfile';
+import { EmptyState, IconButton, LargeTitleHeader, Screen } from '../../components/ui';
+import { useSessionStore } from '../../store/sessionStore';
+
+export function ProfileScreen() {
+  const navigation = useNavigation();
+  const profile = useSessionStore(state => state.profile);
+
+  function renderContent() {
+    if (!profile) {
+      return <SignedOutProfile />;
+    }
+    if (!profile.displayName) {
+      return (
+        <EmptyState
+          icon={AtSign}
+          title="Nearly there"
+          hint="Choose a display name to post, comment and vote."
+          action={{ label: 'Choose a name', onPress: () => navigation.navigate('SignIn') }}
+        />
+      );
+    }
+    return <ProfileIdentity profile={profile} />;
+  }
+
+  return (
+    <Screen isTab>
+      <LargeTitleHeader
+        title="Profile"
+        trailing={
+          <IconButton
+            icon={Settings}
+            accessibilityLabel="Settings"
+            onPress={() => navigation.navigate('Settings')}
+          />
+        }
+      />
+      {renderContent()}
+    </Screen>
+  );
+}
