@@ -1,7 +1,11 @@
 import type { StateStorage } from 'zustand/middleware';
+import { useOnboardingStore } from './onboardingStore';
 import { usePreferencesStore } from './preferencesStore';
+import { usePushStore } from './pushStore';
+import { useRecentSearchesStore } from './recentSearchesStore';
 import { hydrateSavedItemsStore } from './savedItemsStore';
 import { hydrateSessionStore } from './sessionStore';
+import { useCodeRequestStore } from './signInStore';
 import { useSyncStore } from './syncStore';
 
 /**
@@ -12,7 +16,11 @@ export async function hydrateStores(secureStorage: StateStorage): Promise<void> 
   await Promise.allSettled([
     hydrateSavedItemsStore(),
     hydrateSessionStore(secureStorage),
+    useOnboardingStore.persist.rehydrate(),
     usePreferencesStore.persist.rehydrate(),
+    usePushStore.persist.rehydrate(),
+    useRecentSearchesStore.persist.rehydrate(),
+    useCodeRequestStore.persist.rehydrate(),
     useSyncStore.persist.rehydrate(),
   ]);
 }

@@ -3,13 +3,13 @@ import { StyleSheet } from 'react-native';
 import { sizes, spacing } from '../../styles';
 import { AppText, Touchable } from '../ui';
 
-/** One touch target, because both documents are on the Legal screen. */
+/** The whole notice is one touch target: the Legal screen has a tab for each document. */
 export function LegalNotice() {
   const navigation = useNavigation();
   return (
     <Touchable
       accessibilityRole="link"
-      onPress={() => navigation.navigate('Legal')}
+      onPress={() => navigation.navigate('Legal', { document: 'rules' })}
       style={styles.notice}
     >
       <AppText variant="caption" color="textMuted" align="center">

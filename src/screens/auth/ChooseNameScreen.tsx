@@ -48,7 +48,7 @@ export function ChooseNameScreen() {
         <PanelRow
           icon={BookOpen}
           label="Read the full rules"
-          onPress={() => navigation.navigate('Legal')}
+          onPress={() => navigation.navigate('Legal', { document: 'rules' })}
         />
       </Panel>
     </FormScreen>
