@@ -118,12 +118,9 @@ func (fetcher *Fetcher) sendRequest(request *http.Request) (Response, error) {
 		}
 	}
 	// The transport has already decompressed Body, so the limit applies to the decompressed size.
-	body, err := io.ReadAll(io.LimitReader(response.Body, maxBodyBytes+1))
+	body, err := ReadBody(response.Body)
 	if err != nil {
-		return Response{}, fmt.Errorf("read body: %w", err)
-	}
-	if len(body) > maxBodyBytes {
-		return Response{}, fmt.Errorf("body exceeds %d bytes", maxBodyBytes)
+		return Response{}, err
 	}
 	return Response{
 		Body: body,
@@ -133,6 +130,18 @@ func (fetcher *Fetcher) sendRequest(request *http.Request) (Response, error) {
 			LastModified: readValidator(response.Header, "Last-Modified"),
 		},
 	}, nil
+}
+
+// ReadBody reads a source feed document, and fails as soon as it exceeds the size limit.
+func ReadBody(reader io.Reader) ([]byte, error) {
+	body, err := io.ReadAll(io.LimitReader(reader, maxBodyBytes+1))
+	if err != nil {
+		return nil, fmt.Errorf("read body: %w", err)
+	}
+	if len(body) > maxBodyBytes {
+		return nil, fmt.Errorf("body exceeds %d bytes", maxBodyBytes)
+	}
+	return body, nil
 }
 
 // readValidator returns "" for a value that is oversized or that a PostgreSQL text column would reject.

@@ -38,8 +38,6 @@ type Item struct {
 	// ImageURL is empty when the item has no image.
 	ImageURL    string
 	PublishedAt time.Time
-	// IsUndated reports that PublishedAt is Options.FetchedAt, not the publisher's date.
-	IsUndated bool
 }
 
 // Document is a parsed source feed.
@@ -82,7 +80,7 @@ func Parse(body []byte, options Options) (Document, error) {
 		}
 		// Clamp PublishedAt to FetchedAt: some publishers post-date items.
 		if err != nil || item.PublishedAt.After(options.FetchedAt) {
-			item.PublishedAt, item.IsUndated = options.FetchedAt.UTC().Truncate(time.Second), true
+			item.PublishedAt = options.FetchedAt.UTC().Truncate(time.Second)
 		}
 		document.Items = append(document.Items, item)
 	}

@@ -1,0 +1,113 @@
+package ingest
+
+import (
+	"context"
+	"encoding/json"
+	"fmt"
+	"sort"
+	"time"
+
+	"gorm.io/gorm"
+
+	"swoop/internal/catalogstore"
+	"swoop/internal/cluster"
+	"swoop/internal/headline"
+)
+
+// storeArticles stores the new transfer news among candidates, which are in publication order, and
+// updates their clusters, all in one transaction.
+func storeArticles(ctx context.Context, db *gorm.DB, candidates []*candidate) error {
+	return updateClusters(ctx, db, func(tx *gorm.DB) (bool, error) {
+		newCandidates, err := removeStoredCandidates(tx, candidates)
+		if err != nil || len(newCandidates) == 0 {
+			return false, err
+		}
+		analyzer, err := loadAnalyzer(ctx, tx)
+		if err != nil {
+			return false, err
+		}
+		transferCandidates := selectTransferCandidates(analyzer, newCandidates)
+		for _, periodCandidates := range splitByPeriod(transferCandidates, cluster.FeedWindow) {
+			if err := insertArticles(tx, periodCandidates); err != nil {
+				return false, err
+			}
+		}
+		return len(transferCandidates) > 0, nil
+	})
+}
+
+// loadAnalyzer reads the topics on every call, so that an operator's addition needs no restart.
+func loadAnalyzer(ctx context.Context, tx *gorm.DB) (*headline.Analyzer, error) {
+	topics, err := catalogstore.ListTopics(ctx, tx)
+	if err != nil {
+		return nil, err
+	}
+	return headline.NewAnalyzer(topics)
+}
+
+// splitByPeriod returns consecutive groups that each span at most maxDuration. It bounds the size
+// of the cluster index when a source feed lists months of articles.
+func splitByPeriod(candidates []*candidate, maxDuration time.Duration) [][]*candidate {
+	var groups [][]*candidate
+	for len(candidates) > 0 {
+		end := candidates[0].PublishedAt.Add(maxDuration)
+		count := sort.Search(len(candidates), func(index int) bool { return candidates[index].PublishedAt.After(end) })
+		groups, candidates = append(groups, candidates[:count]), candidates[count:]
+	}
+	return groups
+}
+
+func insertArticles(tx *gorm.DB, candidates []*candidate) error {
+	clusterIndex, err := loadClusterIndex(tx, candidates[0].PublishedAt, candidates[len(candidates)-1].PublishedAt)
+	if err != nil {
+		return fmt.Errorf("load open clusters: %w", err)
+	}
+	// One query reserves a cluster id per candidate. A candidate that joins a cluster discards its own.
+	var clusterIDs []int64
+	if err := tx.Raw("SELECT nextval('clusters_id_seq') FROM generate_series(1, ?)", len(candidates)).Scan(&clusterIDs).Error; err != nil {
+		return fmt.Errorf("reserve %d cluster ids: %w", len(candidates), err)
+	}
+	rows := make([]articleRow, len(candidates))
+	for index, candidate := range candidates {
+		article := cluster.Article{SourceID: candidate.sourceFeed.SourceID, PublishedAt: candidate.PublishedAt, Analysis: candidate.analysis}
+		match := clusterIndex.Match(article)
+		if match.IsFound {
+			clusterIDs[index] = match.ClusterID
+		}
+		article.Analysis = match.Analysis
+		clusterIndex.Add(clusterIDs[index], article)
+		rows[index] = newArticleRow(candidate, clusterIDs[index], match.Analysis)
+	}
+	if err := tx.Create(&rows).Error; err != nil {
+		return fmt.Errorf("insert %d articles: %w", len(rows), err)
+	}
+	return refreshClusters(tx, clusterIDs)
+}
+
+// loadClusterIndex returns an index of the clusters that can accept an article published between start and end.
+func loadClusterIndex(tx *gorm.DB, start, end time.Time) (*cluster.Index, error) {
+	rows, err := tx.Raw(`
+		SELECT cluster_id, articles.id, source_id, published_at, analysis
+		FROM articles JOIN clusters ON clusters.id = cluster_id
+		WHERE last_updated >= ? AND first_seen <= ?
+		ORDER BY articles.id`, start.Add(-cluster.OpenWindow), end.Add(cluster.OpenWindow)).Rows()
+	if err != nil {
+		return nil, err
+	}
+	defer rows.Close()
+
+	clusterIndex := cluster.NewIndex()
+	for rows.Next() {
+		var clusterID int64
+		var article cluster.Article
+		var analysisJSON []byte
+		if err := rows.Scan(&clusterID, &article.ID, &article.SourceID, &article.PublishedAt, &analysisJSON); err != nil {
+			return nil, err
+		}
+		if err := json.Unmarshal(analysisJSON, &article.Analysis); err != nil {
+			return nil, fmt.Errorf("decode analysis of article %d: %w", article.ID, err)
+		}
+		clusterIndex.Add(clusterID, article)
+	}
+	return clusterIndex, rows.Err()
+}
