@@ -35,7 +35,7 @@ func AddTopic(ctx context.Context, db *gorm.DB, input TopicInput) (topicID strin
 	if err != nil {
 		return "", false, err
 	}
-	err = runLocked(ctx, db, func(tx *gorm.DB) error {
+	err = updateCatalog(ctx, db, func(tx *gorm.DB) error {
 		rows, err := findNamedTopics(tx, input)
 		if err != nil {
 			return err

@@ -12,6 +12,7 @@ import (
 
 	"swoop/internal/catalog"
 	"swoop/internal/database"
+	"swoop/internal/feed"
 	"swoop/internal/textfold"
 )
 
@@ -20,7 +21,7 @@ const lockName = "catalog"
 // Load makes the database match content. It is idempotent and safe to run from several replicas. It
 // keeps what operators added or disabled, and the sources and topics that content no longer lists.
 func Load(ctx context.Context, db *gorm.DB, content catalog.Catalog) error {
-	return runLocked(ctx, db, func(tx *gorm.DB) error {
+	return updateCatalog(ctx, db, func(tx *gorm.DB) error {
 		if err := loadSources(tx, content.Sources); err != nil {
 			return fmt.Errorf("load catalogue sources: %w", err)
 		}
@@ -36,12 +37,16 @@ func BuildID(name string) string {
 	return strings.Join(textfold.SplitWords(name), "-")
 }
 
-func runLocked(ctx context.Context, db *gorm.DB, run func(tx *gorm.DB) error) error {
+// updateCatalog calls run in a transaction that excludes every other caller, and notifies the replicas' caches.
+func updateCatalog(ctx context.Context, db *gorm.DB, run func(tx *gorm.DB) error) error {
 	return db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
 		if err := database.AcquireLock(tx, lockName); err != nil {
 			return err
 		}
-		return run(tx)
+		if err := run(tx); err != nil {
+			return err
+		}
+		return database.Notify(tx, feed.ChangeChannel, "")
 	})
 }
 

@@ -76,7 +76,7 @@ func AddSourceFeed(ctx context.Context, db *gorm.DB, input SourceFeedInput) erro
 	if err != nil {
 		return err
 	}
-	return runLocked(ctx, db, func(tx *gorm.DB) error {
+	return updateCatalog(ctx, db, func(tx *gorm.DB) error {
 		var existingFeeds []sourceFeedRow
 		if err := tx.Where("url = ?", feedURL.String()).Find(&existingFeeds).Error; err != nil {
 			return err

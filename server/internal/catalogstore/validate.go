@@ -11,6 +11,7 @@ import (
 
 	"swoop/internal/catalog"
 	"swoop/internal/feedparse"
+	"swoop/internal/headline"
 	"swoop/internal/textfold"
 )
 
@@ -18,7 +19,6 @@ const maxNameLength = 80
 
 var (
 	idPattern = regexp.MustCompile(`^[a-z0-9][a-z0-9-]{0,63}$`)
-	languages = []string{"en", "es", "it", "de", "fr", "pt", "nl"}
 	positions = []string{"GK", "DF", "MF", "FW"}
 )
 
@@ -40,7 +40,7 @@ func validateSource(source sourceRow) error {
 	return errors.Join(
 		validateID(source.ID),
 		validateName("name", source.Name),
-		validateChoice("language", source.Language, languages),
+		validateChoice("language", source.Language, headline.Languages()),
 		timeZoneError,
 	)
 }

@@ -16,13 +16,19 @@ const (
 	maxEnvelopeBytes     = 32 << 10
 )
 
-var itemElementPattern = regexp.MustCompile(`(?s)<item[\s>].*?</item>|<entry[\s>].*?</entry>`)
+var (
+	itemElementPattern = regexp.MustCompile(`(?s)<item[\s>].*?</item>|<entry[\s>].*?</entry>`)
+	// controlReferencePattern matches a reference to a control character other than tab, LF and CR.
+	// XML forbids them, and gofeed removes only their literal form.
+	controlReferencePattern = regexp.MustCompile(`&#(?i:0*(?:[0-8]|1[124-9]|2\d|3[01])|x0*(?:[0-8bcef]|1[\da-f]));`)
+)
 
 // decodeFeed parses body. The warnings name the items that were skipped as malformed XML.
 func decodeFeed(body []byte) (feed *gofeed.Feed, warnings []error, err error) {
 	if len(bytes.TrimSpace(body)) == 0 {
 		return nil, nil, errors.New("document is empty")
 	}
+	body = controlReferencePattern.ReplaceAll(body, nil)
 	feed, err = decodeDocument(body)
 	if err == nil {
 		return feed, nil, nil

@@ -11,15 +11,19 @@ import (
 
 const maxURLBytes = 2000
 
-var trackingParameterPattern = regexp.MustCompile(`(?i)^(?:(?:utm|at|ns|wt|mc|pk|mtm)_.*|` +
-	`fbclid|gclid|dclid|msclkid|twclid|igshid|_ga|ito|ico|xtor|cmp|cmpid|intcmp|ocid|ncid|ref_src|rss)$`)
+var (
+	trackingParameterPattern = regexp.MustCompile(`(?i)^(?:(?:utm|at|ns|wt|mc|pk|mtm)_.*|` +
+		`fbclid|gclid|dclid|msclkid|twclid|igshid|_ga|ito|ico|xtor|cmp|cmpid|intcmp|ocid|ncid|ref_src|rss)$`)
+	percentSignPattern = regexp.MustCompile(`%(?:[[:xdigit:]]{2})?`)
+	wwwPrefixPattern   = regexp.MustCompile(`^(?:www\.)+`)
+)
 
 // urlReplacer removes the line breaks of pretty-printed XML and undoes a doubly escaped "&".
 var urlReplacer = strings.NewReplacer("\n", "", "\r", "", "\t", "", " ", "%20", "&amp;", "&", "&#038;", "&", "&#38;", "&")
 
 // resolveHTTPURL resolves reference against base, which may be nil, and requires an http(s) result.
 func resolveHTTPURL(base *url.URL, reference string) (*url.URL, error) {
-	resolved, err := url.Parse(urlReplacer.Replace(strings.TrimSpace(reference)))
+	resolved, err := url.Parse(escapeBarePercentSigns(urlReplacer.Replace(strings.TrimSpace(reference))))
 	if err != nil || !utf8.ValidString(reference) {
 		return nil, fmt.Errorf("link %.100q is not a valid URL", reference)
 	}
@@ -35,6 +39,16 @@ func resolveHTTPURL(base *url.URL, reference string) (*url.URL, error) {
 		return nil, fmt.Errorf("link %.100q exceeds %d bytes", reference, maxURLBytes)
 	}
 	return resolved, nil
+}
+
+// escapeBarePercentSigns encodes each "%" that starts no escape sequence, which browsers accept and url.Parse rejects.
+func escapeBarePercentSigns(reference string) string {
+	return percentSignPattern.ReplaceAllStringFunc(reference, func(match string) string {
+		if match == "%" {
+			return "%25"
+		}
+		return match
+	})
 }
 
 // removeTracking returns link without its fragment and tracking parameters. The other parameters
@@ -56,7 +70,7 @@ func canonicalizeURL(link url.URL) string {
 	slices.Sort(parameters)
 	canonical := url.URL{
 		Scheme:   "https",
-		Host:     strings.TrimPrefix(host, "www."),
+		Host:     wwwPrefixPattern.ReplaceAllString(host, ""),
 		Path:     strings.TrimRight(link.Path, "/"),
 		RawQuery: strings.Join(parameters, "&"),
 	}

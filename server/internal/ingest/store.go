@@ -90,7 +90,7 @@ func loadClusterIndex(tx *gorm.DB, start, end time.Time) (*cluster.Index, error)
 		SELECT cluster_id, articles.id, source_id, published_at, analysis
 		FROM articles JOIN clusters ON clusters.id = cluster_id
 		WHERE last_updated >= ? AND first_seen <= ?
-		ORDER BY articles.id`, start.Add(-cluster.OpenWindow), end.Add(cluster.OpenWindow)).Rows()
+		ORDER BY articles.id`, start.Add(-cluster.MaxIdleTime), end.Add(cluster.MaxIdleTime)).Rows()
 	if err != nil {
 		return nil, err
 	}
