@@ -7,7 +7,6 @@ import (
 
 	"github.com/lib/pq"
 	"gorm.io/gorm"
-	"gorm.io/gorm/clause"
 
 	"swoop/internal/catalog"
 	"swoop/internal/textfold"
@@ -70,7 +69,9 @@ func loadTopics(tx *gorm.DB, topics []catalog.Topic) error {
 }
 
 func upsertTopics(tx *gorm.DB, rows []topicRow) error {
-	return tx.Clauses(clause.OnConflict{UpdateAll: true}).Create(&rows).Error
+	upsert := buildUpsert("id", "name", "kind", "aliases", "ambiguous_aliases", "custom_aliases", "search_phrases",
+		"popularity_rank", "code", "colors", "league_id", "country", "position", "club_id")
+	return tx.Clauses(upsert).Create(&rows).Error
 }
 
 func newTopicRow(topic catalog.Topic) topicRow {
