@@ -3,6 +3,7 @@ package main
 import (
 	"context"
 	"log/slog"
+	"net/http"
 	"os"
 	"time"
 
@@ -53,6 +54,11 @@ func (s standIns) buildApp(ctx context.Context, flags flags, baseURL, databaseUR
 	dependencies, err := app.BuildDependencies(settings)
 	if err != nil {
 		return nil, err
+	}
+	if !flags.pollsRealPublishers {
+		dependencies.Catalog = s.publishers.Catalog()
+		// The production client refuses loopback and private addresses.
+		dependencies.SourceFeedClient = &http.Client{Transport: &http.Transport{}}
 	}
 	dependencies.Stores = fakestore.NewStores(time.Now)
 	dependencies.BcryptCost = bcrypt.MinCost

@@ -29,7 +29,10 @@ func newRootCommand() *cobra.Command {
 	root.AddCommand(
 		newServeCommand(),
 		newMigrateCommand(),
+		newParseFeedCommand(),
 		newClusterCommand(),
+		newSourcesCommand(),
+		newTopicsCommand(),
 		newUsersCommand(),
 		newFeedbackCommand(),
 	)

@@ -4,16 +4,21 @@ import (
 	"github.com/spf13/cobra"
 	"gorm.io/gorm"
 
-	"swoop/internal/database"
+	"swoop/internal/app"
+	"swoop/internal/catalog"
 )
 
 func newMigrateCommand() *cobra.Command {
 	return &cobra.Command{
 		Use:   "migrate",
-		Short: "Apply the pending database migrations",
+		Short: "Apply the pending database migrations and load the catalogue",
 		Args:  cobra.NoArgs,
 		RunE: runWithDatabase(func(command *cobra.Command, _ []string, db *gorm.DB) error {
-			return database.Migrate(command.Context(), db)
+			content, err := catalog.Load()
+			if err != nil {
+				return err
+			}
+			return app.PrepareDatabase(command.Context(), db, content)
 		}),
 	}
 }

@@ -115,7 +115,9 @@ func paintRegion(canvas *image.RGBA, region image.Rectangle, paint color.RGBA, c
 	for y := region.Min.Y; y < region.Max.Y; y++ {
 		for x := region.Min.X; x < region.Max.X; x++ {
 			opacity := min(max(computeOpacity(float64(x), float64(y)), 0), 1)
-			blend := func(below, above uint8) uint8 { return uint8(float64(below)*(1-opacity) + float64(above)*opacity + 0.5) }
+			blend := func(below, above uint8) uint8 {
+				return uint8(float64(below)*(1-opacity) + float64(above)*opacity + 0.5)
+			}
 			pixel := canvas.RGBAAt(x, y)
 			canvas.SetRGBA(x, y, color.RGBA{R: blend(pixel.R, paint.R), G: blend(pixel.G, paint.G), B: blend(pixel.B, paint.B), A: 255})
 		}

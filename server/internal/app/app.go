@@ -12,6 +12,8 @@ import (
 	"github.com/prometheus/client_golang/prometheus/promhttp"
 	"gorm.io/gorm"
 
+	"swoop/internal/catalog"
+	"swoop/internal/catalogstore"
 	"swoop/internal/config"
 	"swoop/internal/database"
 	"swoop/internal/feed"
@@ -55,17 +57,22 @@ func (a *App) Close() error {
 	return database.Close(a.DB)
 }
 
+// PrepareDatabase applies the pending migrations and loads content. It is idempotent.
+func PrepareDatabase(ctx context.Context, db *gorm.DB, content catalog.Catalog) error {
+	if err := database.Migrate(ctx, db); err != nil {
+		return err
+	}
+	return catalogstore.Load(ctx, db, content)
+}
+
 func (a *App) initialize(ctx context.Context, settings config.Config, dependencies Dependencies) (err error) {
 	if a.Services, err = buildServices(a.DB, settings, dependencies); err != nil {
 		return err
 	}
-	if err := database.Migrate(ctx, a.DB); err != nil {
+	if err := PrepareDatabase(ctx, a.DB, dependencies.Catalog); err != nil {
 		return err
 	}
-	registry := prometheus.NewRegistry()
-	registry.MustRegister(prometheus.NewGaugeFunc(
-		prometheus.GaugeOpts{Name: "swoop_open_sockets", Help: "WebSockets that are open on this replica."},
-		func() float64 { return float64(a.Hub.CountSockets()) }))
+	registry := newRegistry(a.DB, a.Hub, dependencies.Now)
 	a.MetricsHandler = promhttp.HandlerFor(prometheus.Gatherers{prometheus.DefaultGatherer, registry},
 		promhttp.HandlerOpts{ErrorHandling: promhttp.ContinueOnError})
 	a.Scheduler = scheduler.New(a.DB, dependencies.Now, a.logger, registry, buildJobs(a.DB, a.Services, dependencies))

@@ -3,6 +3,7 @@ package app
 import (
 	"fmt"
 	"log/slog"
+	"net/http"
 	"os"
 	"time"
 
@@ -10,16 +11,21 @@ import (
 	"swoop/internal/billing"
 	"swoop/internal/billing/appstore"
 	"swoop/internal/billing/googleplay"
+	"swoop/internal/catalog"
 	"swoop/internal/config"
+	"swoop/internal/feedfetch"
 )
 
 // Dependencies holds what the dev entry and the tests replace with stand-ins.
 type Dependencies struct {
-	Now          func() time.Time
-	Logger       *slog.Logger
-	Stores       billing.Stores
-	BcryptCost   int
-	SignInLimits account.Limits
+	Now     func() time.Time
+	Logger  *slog.Logger
+	Catalog catalog.Catalog
+	// SourceFeedClient requests the source feeds.
+	SourceFeedClient *http.Client
+	Stores           billing.Stores
+	BcryptCost       int
+	SignInLimits     account.Limits
 }
 
 // BuildDependencies returns the production Dependencies.
@@ -28,12 +34,18 @@ func BuildDependencies(settings config.Config) (Dependencies, error) {
 	if err != nil {
 		return Dependencies{}, err
 	}
+	content, err := catalog.Load()
+	if err != nil {
+		return Dependencies{}, err
+	}
 	return Dependencies{
-		Now:          time.Now,
-		Logger:       slog.New(slog.NewJSONHandler(os.Stderr, &slog.HandlerOptions{Level: settings.LogLevel})),
-		Stores:       stores,
-		BcryptCost:   account.DefaultBcryptCost,
-		SignInLimits: account.DefaultLimits,
+		Now:              time.Now,
+		Logger:           slog.New(slog.NewJSONHandler(os.Stderr, &slog.HandlerOptions{Level: settings.LogLevel})),
+		Catalog:          content,
+		SourceFeedClient: feedfetch.NewPublicClient(),
+		Stores:           stores,
+		BcryptCost:       account.DefaultBcryptCost,
+		SignInLimits:     account.DefaultLimits,
 	}, nil
 }
 

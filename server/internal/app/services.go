@@ -6,6 +6,7 @@ import (
 	"gorm.io/gorm"
 
 	"swoop/internal/account"
+	"swoop/internal/accountsync"
 	"swoop/internal/billing"
 	"swoop/internal/community"
 	"swoop/internal/config"
@@ -41,6 +42,7 @@ func buildServices(db *gorm.DB, settings config.Config, dependencies Dependencie
 		Feedback:      feedback.NewService(db, now),
 		Moderation:    moderation.NewService(db, now),
 		Notifications: notification.NewService(db, now),
+		Sync:          accountsync.NewService(db, now),
 		Topics:        topic.NewService(db),
 		PingDatabase:  func(ctx context.Context) error { return db.WithContext(ctx).Exec("SELECT 1").Error },
 		ContactEmail:  settings.ContactEmail,

@@ -12,6 +12,7 @@ import (
 	"github.com/prometheus/client_golang/prometheus"
 
 	"swoop/api"
+	"swoop/internal/account"
 )
 
 // Options holds what the router needs besides the domain services.
@@ -45,6 +46,7 @@ func NewHandler(services Services, options Options) (http.Handler, error) {
 	}
 	engine.Use(observeRequests(options.Logger, options.Registerer), setDefaultHeaders)
 	engine.NoRoute(func(c *gin.Context) { writeError(c, errRouteNotFound) })
+	engine.GET(account.SignInLinkPath, serveSignInLinkPage)
 
 	registerOperations(&server{Services: services}, engine.Group("",
 		options.Cache.serveResponses(routes),

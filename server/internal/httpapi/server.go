@@ -5,6 +5,7 @@ import (
 
 	"swoop/api"
 	"swoop/internal/account"
+	"swoop/internal/accountsync"
 	"swoop/internal/billing"
 	"swoop/internal/community"
 	"swoop/internal/feed"
@@ -23,6 +24,7 @@ type Services struct {
 	Feedback      *feedback.Service
 	Moderation    *moderation.Service
 	Notifications *notification.Service
+	Sync          *accountsync.Service
 	Topics        *topic.Service
 
 	PingDatabase func(ctx context.Context) error

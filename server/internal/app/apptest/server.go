@@ -5,6 +5,7 @@ import (
 	"bytes"
 	"io"
 	"log/slog"
+	"net/http"
 	"net/http/httptest"
 	"sync"
 	"testing"
@@ -77,10 +78,11 @@ func startReplica(t testing.TB, server Server, options []Option) *Server {
 		ContactEmail:      "team@swoop.example",
 	}
 	dependencies := app.Dependencies{
-		Now:          server.Clock.Now,
-		Logger:       slog.New(slog.NewJSONHandler(server.logs, &slog.HandlerOptions{Level: slog.LevelDebug})),
-		BcryptCost:   bcrypt.MinCost,
-		SignInLimits: account.DefaultLimits,
+		Now:              server.Clock.Now,
+		Logger:           slog.New(slog.NewJSONHandler(server.logs, &slog.HandlerOptions{Level: slog.LevelDebug})),
+		SourceFeedClient: http.DefaultClient,
+		BcryptCost:       bcrypt.MinCost,
+		SignInLimits:     account.DefaultLimits,
 	}
 	for _, applyOption := range options {
 		applyOption(&settings, &dependencies)
