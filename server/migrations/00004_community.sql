@@ -91,6 +91,12 @@ CREATE TABLE tags (
 CREATE INDEX tags_user_id_index ON tags (user_id);
 CREATE INDEX topics_tag_phrases_index ON topics USING gin (search_phrases) WHERE kind <> 'general';
 
+-- Stored apart from tags, so that badge progress survives the deletion of old clusters.
+CREATE TABLE user_tag_counts (
+    user_id   uuid PRIMARY KEY REFERENCES users (id) ON DELETE CASCADE,
+    tag_count integer NOT NULL CHECK (tag_count >= 0)
+);
+
 -- A tag that a moderator removed cannot be added again.
 CREATE TABLE removed_tags (
     cluster_id bigint NOT NULL REFERENCES clusters (id) ON DELETE CASCADE,
@@ -171,6 +177,6 @@ CREATE INDEX users_suspended_at_index ON users (suspended_at, id) WHERE suspende
 DROP INDEX users_suspended_at_index, topics_tag_phrases_index;
 ALTER TABLE saved_posts DROP CONSTRAINT saved_posts_post_id_fkey;
 DELETE FROM saved_posts;
-DROP TABLE moderation_actions, reports, member_blocks, user_badges, badges, removed_tags, tags, comments,
-    poll_votes, poll_options, posts;
+DROP TABLE moderation_actions, reports, member_blocks, user_badges, badges, removed_tags, user_tag_counts, tags,
+    comments, poll_votes, poll_options, posts;
 DROP FUNCTION update_vote_counts;

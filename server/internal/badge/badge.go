@@ -95,7 +95,7 @@ func countContributions(db *gorm.DB, userID uuid.UUID) (map[Rule]int, error) {
 		SELECT count(*) AS post_count,
 		       count(*) FILTER (WHERE type = 'poll') AS poll_count,
 		       (SELECT count(*) FROM comments WHERE author_id = @user AND status = 'visible') AS comment_count,
-		       (SELECT count(*) FROM tags WHERE user_id = @user) AS tag_count
+		       coalesce((SELECT tag_count FROM user_tag_counts WHERE user_id = @user), 0) AS tag_count
 		FROM posts WHERE author_id = @user AND status = 'visible'`, sql.Named("user", userID)).Scan(&row).Error
 	if err != nil {
 		return nil, fmt.Errorf("count contributions of user %s: %w", userID, err)

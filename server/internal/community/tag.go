@@ -84,17 +84,24 @@ func RemoveTag(tx *gorm.DB, clusterID int64, topicID string) error {
 	if _, err := lockTarget(tx, unrestrictedViewer, Target{ClusterID: &clusterID}); err != nil {
 		return err
 	}
-	deletion := tx.Where("cluster_id = ? AND topic_id = ?", clusterID, topicID).Delete(&tag{})
-	if deletion.Error != nil {
-		return fmt.Errorf("delete tags %s of cluster %d: %w", topicID, clusterID, deletion.Error)
+	var deletedCount int64
+	err := tx.Raw(`
+		WITH deleted_tags AS (
+			DELETE FROM tags WHERE cluster_id = ? AND topic_id = ? RETURNING user_id
+		), updated_counts AS (
+			UPDATE user_tag_counts SET tag_count = tag_count - 1 WHERE user_id IN (SELECT user_id FROM deleted_tags)
+		)
+		SELECT count(*) FROM deleted_tags`, clusterID, topicID).Scan(&deletedCount).Error
+	if err != nil {
+		return fmt.Errorf("delete tags %s of cluster %d: %w", topicID, clusterID, err)
 	}
-	if deletion.RowsAffected == 0 {
+	if deletedCount == 0 {
 		return errTagNotFound
 	}
 	if _, err := insertIfAbsent(tx, &removedTag{ClusterID: clusterID, TopicID: topicID}); err != nil {
 		return err
 	}
-	return adjustTagCount(tx, clusterID, -deletion.RowsAffected)
+	return adjustClusterTagCount(tx, clusterID, -deletedCount)
 }
 
 func insertTag(tx *gorm.DB, newTag tag) error {
@@ -113,10 +120,16 @@ func insertTag(tx *gorm.DB, newTag tag) error {
 	if !isInserted {
 		return errAlreadyTagged
 	}
-	return adjustTagCount(tx, newTag.ClusterID, 1)
+	err = tx.Exec(`
+		INSERT INTO user_tag_counts (user_id, tag_count) VALUES (?, 1)
+		ON CONFLICT (user_id) DO UPDATE SET tag_count = user_tag_counts.tag_count + 1`, newTag.UserID).Error
+	if err != nil {
+		return fmt.Errorf("increment tag count of user %s: %w", newTag.UserID, err)
+	}
+	return adjustClusterTagCount(tx, newTag.ClusterID, 1)
 }
 
-func adjustTagCount(tx *gorm.DB, clusterID, delta int64) error {
+func adjustClusterTagCount(tx *gorm.DB, clusterID, delta int64) error {
 	if err := tx.Exec("UPDATE clusters SET tag_count = tag_count + ? WHERE id = ?", delta, clusterID).Error; err != nil {
 		return fmt.Errorf("update tag count of cluster %d: %w", clusterID, err)
 	}
