@@ -10,6 +10,7 @@ import (
 
 	"swoop/api"
 	"swoop/internal/app/apptest"
+	"swoop/internal/cluster"
 	"swoop/internal/community"
 	"swoop/internal/realtime/realtimetest"
 )
@@ -52,15 +53,17 @@ func (f *Fixture) CreateMember() *Client {
 // CreateCluster inserts a cluster about "test-player" and "northside".
 func (f *Fixture) CreateCluster() community.Target {
 	f.t.Helper()
+	now := f.Clock.Now()
+	rankScore := cluster.ComputeRankScore(cluster.RankInput{ArticleCount: 1, SourceCount: 1, FirstSeen: now})
 	var clusterID int64
 	require.NoError(f.t, f.DB.Raw(`
 		WITH new_cluster AS (
 			INSERT INTO clusters (topic_ids, source_ids, article_count, first_seen, last_updated, rank_score)
-			VALUES ('{test-player,northside}', '{test-source}', 1, ?, ?, 0) RETURNING id, first_seen
+			VALUES ('{test-player,northside}', '{test-source}', 1, ?, ?, ?) RETURNING id, first_seen
 		)
 		INSERT INTO articles (cluster_id, source_id, title, url, published_at)
 		SELECT id, 'test-source', ?, 'https://source.example/' || id, first_seen FROM new_cluster RETURNING cluster_id`,
-		f.Clock.Now(), f.Clock.Now(), ClusterTitle).Scan(&clusterID).Error)
+		now, now, rankScore, ClusterTitle).Scan(&clusterID).Error)
 	return community.Target{ClusterID: &clusterID}
 }
 
