@@ -1,4 +1,4 @@
-import { notifyManager, timeoutManager } from '@tanstack/react-query';
+import { timeoutManager } from '@tanstack/react-query';
 import { act, configure, renderAsync } from '@testing-library/react-native';
 import type { ReactElement } from 'react';
 import { Linking } from 'react-native';
@@ -13,12 +13,17 @@ import { rootScreens } from '../../src/navigation/RootNavigator';
 import { Stack } from '../../src/navigation/stack';
 import type { RootStackParamList } from '../../src/navigation/types';
 import type { Services } from '../../src/services/Services';
+import { useOnboardingStore } from '../../src/store/onboardingStore';
 import { fakeNetInfo } from './fakeNetInfo';
 import { createTestServices } from './testServices';
 
 configure({ asyncUtilTimeout: 10_000 });
-// Query updates arrive on a timer, outside the test's own act() scope.
-notifyManager.setNotifyFunction(notify => act(notify));
+
+// FlashList, React Navigation and TanStack Query update on their own timers, outside any act() scope.
+beforeEach(() => {
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+});
+
 // Cache expiry timers must not keep the Jest process alive.
 timeoutManager.setTimeoutProvider({
   setTimeout: (callback, delayMs) => setTimeout(callback, delayMs).unref(),
@@ -38,6 +43,8 @@ export interface RenderAppOptions extends RenderOptions {
   route?: { name: keyof RootStackParamList; params?: object };
   /** The deep link that launches the app. */
   url?: string;
+  /** Shows the first-run screens, which are otherwise skipped. */
+  isFirstStart?: boolean;
 }
 
 function createTestEnvironment(options: RenderAppOptions) {
@@ -68,6 +75,9 @@ export async function renderApp(options: RenderAppOptions = {}) {
   const { services, queryClient } = environment;
   const initialization = initializeApp(services, queryClient);
   await initialization;
+  if (!options.isFirstStart) {
+    useOnboardingStore.getState().completeOnboarding();
+  }
   await renderAsync(
     <App services={services} queryClient={queryClient} initialization={initialization} />,
   );

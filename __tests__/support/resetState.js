@@ -14,7 +14,7 @@ jest.mock('zustand', () => {
   };
 });
 
-beforeEach(async () => {
+beforeEach(() => {
   mockStores.forEach(store => store.setState(store.getInitialState(), true));
-  await require('@react-native-async-storage/async-storage').default.clear();
+  require('@react-native-async-storage/async-storage').clearAllMockStorages();
 });

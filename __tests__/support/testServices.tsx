@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+import { createFakeDeviceServices } from '../../dev/fakes/fakeDeviceServices';
 import { createIdleWebSocket } from '../../dev/fakes/idleWebSocket';
 import { unencryptedStorage } from '../../dev/fakes/unencryptedStorage';
 import { PlaceholderAdCard } from '../../src/components/feed/PlaceholderAdCard';
@@ -12,6 +13,7 @@ function FakeWebView(props: WebViewProps) {
 
 export function createTestServices(): Services {
   return {
+    ...createFakeDeviceServices(),
     apiBaseUrl: 'http://api.test',
     ads: { AdCard: PlaceholderAdCard },
     clipboard: { setString: jest.fn() },

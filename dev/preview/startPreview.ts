@@ -7,11 +7,13 @@ import { showToast } from '../../src/store/toastStore';
 import { unencryptedStorage } from '../fakes/unencryptedStorage';
 import { browserGlobals } from './browserGlobals';
 import { IframeWebView } from './IframeWebView';
+import { setUpPreviewDeviceServices } from './previewDeviceServices';
 
 /** Runs the app in the browser, with a stand-in for each native service. */
 export function startPreview(overrides: Partial<Services> = {}): void {
   const { previewConfig, navigator } = browserGlobals;
   registerApp({
+    ...setUpPreviewDeviceServices(),
     apiBaseUrl: previewConfig.apiBaseUrl,
     ads: { AdCard: PlaceholderAdCard },
     clipboard: { setString: text => navigator.clipboard.writeText(text) },

@@ -29,6 +29,12 @@ export class AppDriver {
 
   /** Launches the app past the first-run screens. */
   async open(path = '/'): Promise<void> {
+    await this.page.addInitScript(() =>
+      localStorage.setItem(
+        'onboarding',
+        JSON.stringify({ state: { isCompleted: true }, version: 1 }),
+      ),
+    );
     await this.launch(path);
   }
 

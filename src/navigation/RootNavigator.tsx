@@ -1,3 +1,4 @@
+import { shouldShowOnboarding } from '../store/onboardingStore';
 import { authScreens } from './groups/authScreens';
 import { communityScreens } from './groups/communityScreens';
 import { feedScreens } from './groups/feedScreens';
@@ -18,5 +19,12 @@ export const rootScreens = (
 );
 
 export function RootNavigator() {
-  return <Stack.Navigator screenOptions={{ headerShown: false }}>{rootScreens}</Stack.Navigator>;
+  return (
+    <Stack.Navigator
+      initialRouteName={shouldShowOnboarding() ? 'Welcome' : 'Tabs'}
+      screenOptions={{ headerShown: false }}
+    >
+      {rootScreens}
+    </Stack.Navigator>
+  );
 }

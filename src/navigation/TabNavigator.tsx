@@ -2,11 +2,15 @@ import {
   createBottomTabNavigator,
   type BottomTabNavigationOptions,
 } from '@react-navigation/bottom-tabs';
+import Bookmark from 'lucide-react-native/icons/bookmark';
 import Newspaper from 'lucide-react-native/icons/newspaper';
+import Shield from 'lucide-react-native/icons/shield';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon, type IconComponent } from '../components/ui';
 import { FeedScreen } from '../screens/feed/FeedScreen';
+import { ReadLaterScreen } from '../screens/readLater/ReadLaterScreen';
+import { TopicsScreen } from '../screens/topics/TopicsScreen';
 import { colors, fonts } from '../styles';
 import type { TabParamList } from './types';
 
@@ -44,6 +48,16 @@ export function TabNavigator() {
       }}
     >
       <Tab.Screen name="Feed" component={FeedScreen} options={buildTabOptions('Feed', Newspaper)} />
+      <Tab.Screen
+        name="Topics"
+        component={TopicsScreen}
+        options={buildTabOptions('Topics', Shield)}
+      />
+      <Tab.Screen
+        name="ReadLater"
+        component={ReadLaterScreen}
+        options={buildTabOptions('Read Later', Bookmark)}
+      />
     </Tab.Navigator>
   );
 }

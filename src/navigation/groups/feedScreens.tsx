@@ -1,4 +1,6 @@
 import type { PathConfigMap } from '@react-navigation/native';
+import { ArticleBrowserScreen } from '../../screens/feed/ArticleBrowserScreen';
+import { ClusterDetailScreen } from '../../screens/feed/ClusterDetailScreen';
 import { Stack } from '../stack';
 
 export type FeedParamList = {
@@ -8,4 +10,13 @@ export type FeedParamList = {
 
 export const feedLinks: PathConfigMap<FeedParamList> = { ClusterDetail: 'clusters/:clusterId' };
 
-export const feedScreens = <Stack.Group>{null}</Stack.Group>;
+export const feedScreens = (
+  <Stack.Group>
+    <Stack.Screen name="ClusterDetail" component={ClusterDetailScreen} />
+    <Stack.Screen
+      name="ArticleBrowser"
+      component={ArticleBrowserScreen}
+      options={{ animation: 'slide_from_bottom' }}
+    />
+  </Stack.Group>
+);

@@ -1,0 +1,44 @@
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { usePreferencesStore } from '../../store/preferencesStore';
+import { spacing } from '../../styles';
+import type { VisibleCluster } from '../../utils/blocks';
+import { ClusterCover } from '../artwork';
+import { AppText } from '../ui';
+import { DealFacts } from './DealFacts';
+import { SourceList } from './SourceList';
+import { StageBar } from './StageBar';
+
+/** Everything on Story Detail above the tags and comments. */
+export const ClusterOverview = memo(function ClusterOverview({
+  visibleCluster,
+}: {
+  visibleCluster: VisibleCluster;
+}) {
+  const { cluster, leadArticle, summary, imageUrl } = visibleCluster;
+  const isCollapsed = usePreferencesStore(state => state.collapsedMode);
+  return (
+    <>
+      <View style={styles.summary}>
+        {!isCollapsed && <ClusterCover variant="cover" cluster={cluster} imageUrl={imageUrl} />}
+        <AppText
+          accessibilityRole="header"
+          variant="headlineLarge"
+          color="textStrong"
+          style={styles.headline}
+        >
+          {leadArticle.title}
+        </AppText>
+        {summary ? <AppText color="textBody">{summary}</AppText> : null}
+        {cluster.stage && <StageBar stage={cluster.stage} />}
+        <DealFacts visibleCluster={visibleCluster} />
+      </View>
+      <SourceList visibleCluster={visibleCluster} />
+    </>
+  );
+});
+
+const styles = StyleSheet.create({
+  summary: { gap: spacing.md, paddingHorizontal: spacing.gutter, paddingVertical: spacing.sm },
+  headline: { fontSize: 23, lineHeight: 28, letterSpacing: -0.5 },
+});

@@ -1,0 +1,62 @@
+import { StyleSheet, View } from 'react-native';
+import { colors, radii, spacing } from '../../styles';
+import type { VisibleCluster } from '../../utils/blocks';
+import { formatFeeRange } from '../../utils/fees';
+import { STAGE_LABELS } from '../../utils/stages';
+import { AppText } from '../ui';
+import { ArticleLink } from './ArticleLink';
+
+/** The reported fee, and the headline that set the stage. */
+export function DealFacts({ visibleCluster }: { visibleCluster: VisibleCluster }) {
+  const { cluster, fees, stageArticle } = visibleCluster;
+  const hasStageArticle = cluster.stage !== null && stageArticle !== undefined;
+  if (fees.length === 0 && !hasStageArticle) {
+    return null;
+  }
+  return (
+    <View style={styles.panel}>
+      {fees.length > 0 && (
+        <View style={styles.feeRow}>
+          <AppText variant="caption" color="textMuted">
+            Reported fee
+          </AppText>
+          <AppText variant="section" color="textStrong" align="right" style={styles.fee}>
+            {formatFeeRange(fees)}
+          </AppText>
+        </View>
+      )}
+      {cluster.stage && stageArticle && (
+        <ArticleLink
+          article={stageArticle}
+          style={[styles.stageRow, fees.length > 0 && styles.divided]}
+        >
+          <AppText variant="caption" color="textMuted">
+            {STAGE_LABELS[cluster.stage]}, according to {stageArticle.source.name}
+          </AppText>
+          <AppText variant="bodySmall" color="textBody">
+            “{stageArticle.title}”
+          </AppText>
+        </ArticleLink>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: {
+    marginTop: spacing.xs,
+    overflow: 'hidden',
+    borderRadius: radii.panel,
+    backgroundColor: colors.surface,
+  },
+  feeRow: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.row,
+    paddingVertical: spacing.md,
+  },
+  fee: { flex: 1 },
+  stageRow: { gap: 2, paddingHorizontal: spacing.row, paddingVertical: spacing.md },
+  divided: { borderTopWidth: 1, borderTopColor: colors.border },
+});

@@ -1,0 +1,136 @@
+import { useIsFocused } from '@react-navigation/native';
+import {
+  focusManager,
+  onlineManager,
+  useInfiniteQuery,
+  useQuery,
+  useQueryClient,
+} from '@tanstack/react-query';
+import { useEffect, useEffectEvent, useMemo, useState, type RefObject } from 'react';
+import { getFeed, listClusters, type ClusterPage } from '../api';
+import {
+  clusterKeys,
+  getListedClusters,
+  type ClusterPages,
+  type FeedSegment,
+} from '../api/clusterCache';
+import { filterByTopics, hasNewClusters } from '../utils/feed';
+import { buildClusterListOptions, type ClusterListQuery } from './useClusterList';
+import { useContentFilters } from './useContentFilters';
+import { useIsOnline } from './useIsOnline';
+
+const PAGE_SIZE = 50;
+export const FEED_POLL_INTERVAL_MS = 60_000;
+
+interface FeedOptions {
+  segment: FeedSegment;
+  /** Keeps the clusters that have one of these topics; absent for every cluster. */
+  topicIds?: string[];
+  /** An inactive segment sends no requests. */
+  isActive: boolean;
+  isScrolledRef: RefObject<boolean>;
+}
+
+/**
+ * Loads one feed segment. The listed pages never refetch by themselves: a second query fetches the
+ * latest first page, which replaces them after a refresh at the top of the list or on `showLatestPage`.
+ */
+export function useFeed({ segment, topicIds, isActive, isScrolledRef }: FeedOptions) {
+  const queryClient = useQueryClient();
+  const filters = useContentFilters();
+  const isOnline = useIsOnline();
+  const isScreenFocused = useIsFocused();
+  const [isAutoRefreshing, setIsAutoRefreshing] = useState(false);
+  const listKey = [...clusterKeys.feed(segment), { topicIds }];
+  const latestPageKey = ['latestFeedPage', segment, { topicIds }];
+
+  function fetchPage(signal: AbortSignal, cursor?: string) {
+    return segment === 'doneDeals'
+      ? listClusters({ stage: 'confirmed', cursor, limit: PAGE_SIZE }, { signal })
+      : getFeed({ topicIds, cursor, limit: PAGE_SIZE }, { signal });
+  }
+
+  const list = useInfiniteQuery({
+    ...buildClusterListOptions(listKey, fetchPage),
+    enabled: isActive,
+    staleTime: 'static',
+  });
+  const latestPage = useQuery<ClusterPage | null>({
+    queryKey: latestPageKey,
+    queryFn: ({ signal }) => fetchPage(signal),
+    enabled: isActive && isScreenFocused && isOnline && list.data !== undefined,
+    initialData: null,
+    staleTime: 'static',
+    refetchInterval: FEED_POLL_INTERVAL_MS,
+  });
+
+  async function showLatestPage() {
+    const page = queryClient.getQueryData<ClusterPage | null>(latestPageKey);
+    if (page) {
+      // A next-page request in flight would bring the replaced pages back.
+      await queryClient.cancelQueries({ queryKey: listKey, exact: true });
+      queryClient.setQueryData<ClusterPages>(listKey, { pages: [page], pageParams: [null] });
+      queryClient.setQueryData(latestPageKey, null);
+    }
+  }
+
+  async function refreshFeed() {
+    if (!list.data) {
+      await list.refetch();
+      return;
+    }
+    const { isSuccess } = await latestPage.refetch();
+    if (isSuccess && !isScrolledRef.current) {
+      await showLatestPage();
+    }
+  }
+
+  const refreshAutomatically = useEffectEvent(async (minAgeMs: number) => {
+    const state = queryClient.getQueryState(listKey);
+    const isDue = state && (state.isInvalidated || Date.now() - state.dataUpdatedAt >= minAgeMs);
+    if (list.data && isDue && onlineManager.isOnline() && focusManager.isFocused()) {
+      setIsAutoRefreshing(true);
+      await refreshFeed();
+      setIsAutoRefreshing(false);
+    }
+  });
+
+  useEffect(() => {
+    if (!isActive) {
+      return;
+    }
+    refreshAutomatically(FEED_POLL_INTERVAL_MS);
+    const unsubscribeFocus = focusManager.subscribe(() =>
+      refreshAutomatically(FEED_POLL_INTERVAL_MS),
+    );
+    const unsubscribeOnline = onlineManager.subscribe(() => refreshAutomatically(0));
+    return () => {
+      unsubscribeFocus();
+      unsubscribeOnline();
+    };
+  }, [isActive]);
+
+  // My Feed has no stored copy right after the follows change, but Top's clusters can stand in.
+  const needsFallback = segment === 'following' && list.isLoadingError;
+  const fallbackClusters = useMemo(
+    () =>
+      needsFallback
+        ? filterByTopics(getListedClusters(queryClient, clusterKeys.feed('top')), topicIds)
+        : [],
+    [needsFallback, queryClient, topicIds],
+  );
+  const hasFallback = fallbackClusters.length > 0;
+
+  const query: ClusterListQuery = {
+    ...list,
+    data: hasFallback ? fallbackClusters : list.data,
+    isRefetchError: latestPage.isError || (hasFallback && isOnline),
+    refetch: refreshFeed,
+  };
+  return {
+    query,
+    isAutoRefreshing,
+    hasNewClusters: hasNewClusters(list.data ?? [], latestPage.data?.items ?? [], filters),
+    showLatestPage,
+  };
+}
