@@ -1,5 +1,6 @@
 import type { QueryClient } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
+import { AppEffects } from './src/app/AppEffects';
 import { AppProviders } from './src/app/AppProviders';
 import { RootNavigator } from './src/navigation/RootNavigator';
 import type { Services } from './src/services/Services';
@@ -28,6 +29,7 @@ export function App({ services, queryClient, initialization }: AppProps) {
       onNavigationReady={services.splash.hide}
     >
       <RootNavigator />
+      <AppEffects />
     </AppProviders>
   );
 }

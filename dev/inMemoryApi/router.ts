@@ -45,7 +45,10 @@ export function requireFound<Value>(value: Value | undefined): Value {
 function parseRequest(config: InternalAxiosRequestConfig): RouteRequest {
   const query = Object.entries(config.params ?? {}).filter(([, value]) => value != null);
   const headers: RouteRequest['headers'] = Object.fromEntries(
-    Object.entries(config.headers).map(([name, value]) => [name.toLowerCase(), String(value)]),
+    Object.entries(config.headers.toJSON()).map(([name, value]) => [
+      name.toLowerCase(),
+      String(value),
+    ]),
   );
   return {
     method: (config.method ?? 'get').toUpperCase(),

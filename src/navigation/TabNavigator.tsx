@@ -3,12 +3,14 @@ import {
   type BottomTabNavigationOptions,
 } from '@react-navigation/bottom-tabs';
 import Bookmark from 'lucide-react-native/icons/bookmark';
+import CircleUserRound from 'lucide-react-native/icons/circle-user-round';
 import Newspaper from 'lucide-react-native/icons/newspaper';
 import Shield from 'lucide-react-native/icons/shield';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon, type IconComponent } from '../components/ui';
 import { FeedScreen } from '../screens/feed/FeedScreen';
+import { ProfileScreen } from '../screens/profile/ProfileScreen';
 import { ReadLaterScreen } from '../screens/readLater/ReadLaterScreen';
 import { TopicsScreen } from '../screens/topics/TopicsScreen';
 import { colors, fonts } from '../styles';
@@ -57,6 +59,11 @@ export function TabNavigator() {
         name="ReadLater"
         component={ReadLaterScreen}
         options={buildTabOptions('Read Later', Bookmark)}
+      />
+      <Tab.Screen
+        name="Profile"
+        component={ProfileScreen}
+        options={buildTabOptions('Profile', CircleUserRound)}
       />
     </Tab.Navigator>
   );

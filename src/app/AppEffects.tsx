@@ -1,0 +1,7 @@
+import { useAccountSync } from '../hooks/useAccountSync';
+
+/** Work that runs for as long as the app does, whichever screen is open. */
+export function AppEffects() {
+  useAccountSync();
+  return null;
+}
