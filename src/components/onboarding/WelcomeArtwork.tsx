@@ -1,7 +1,6 @@
 import Svg, { Circle, Defs, LinearGradient, RadialGradient, Rect, Stop } from 'react-native-svg';
 import { colors } from '../../styles';
-import { getKit } from '../artwork/kit';
-import { Shirt } from '../artwork/Shirt';
+import { getKit, Shirt } from '../artwork';
 
 const WIDTH = 390;
 const HEIGHT = 450;

@@ -2,7 +2,7 @@ import Trophy from 'lucide-react-native/icons/trophy';
 import { StyleSheet, View } from 'react-native';
 import type { Topic } from '../../api';
 import { radii } from '../../styles';
-import { ClubShield, getMonogramColor, Monogram } from '../artwork';
+import { ClubShield, getKit, getMonogramColor, Monogram } from '../artwork';
 import { Icon } from '../ui';
 
 export function TopicAvatar({ topic, size }: { topic: Topic; size: number }) {
@@ -23,6 +23,10 @@ export function TopicAvatar({ topic, size }: { topic: Topic; size: number }) {
     default:
       return <Monogram id={topic.id} name={topic.name} size={size} />;
   }
+}
+
+export function getTopicColor(topic: Topic): string {
+  return topic.kind === 'league' ? getMonogramColor(topic.id) : getKit(topic).primary;
 }
 
 const styles = StyleSheet.create({

@@ -2,6 +2,7 @@ import Lock from 'lucide-react-native/icons/lock';
 import Mail from 'lucide-react-native/icons/mail';
 import { ScrollView, StyleSheet } from 'react-native';
 import { version } from '../../../package.json';
+import { AccountSettingsSection } from '../../components/settings/AccountSettingsSection';
 import { OperatorContactRow } from '../../components/settings/OperatorContactRow';
 import { ReadingSettingsSection } from '../../components/settings/ReadingSettingsSection';
 import { AppText, Panel, PanelRow, Screen, ScreenHeader } from '../../components/ui';
@@ -27,6 +28,7 @@ export function SettingsScreen({ navigation }: RootScreenProps<'Settings'>) {
             onPress={() => navigation.navigate('Legal')}
           />
         </Panel>
+        <AccountSettingsSection />
         <AppText variant="caption" color="textMuted" align="center">{`Swoop ${version}`}</AppText>
       </ScrollView>
     </Screen>

@@ -1,0 +1,34 @@
+import { screen } from '@testing-library/react-native';
+import { sampleSources, sampleTopics } from '../../dev/inMemoryApi/sampleCatalog';
+import { usePreferencesStore } from '../../src/store/preferencesStore';
+import { renderApp } from '../support/render';
+import { pressControl } from './pressControl';
+
+describe('BlockedScreen, offline', () => {
+  beforeEach(async () => {
+    const { setSourceBlocked, setTopicState } = usePreferencesStore.getState();
+    setSourceBlocked(sampleSources.dailyWhistle, true);
+    setTopicState(sampleTopics.chelsea, 'block');
+    await renderApp({ route: { name: 'Blocked' }, isOnline: false });
+  });
+
+  it('unblocks a source', async () => {
+    await pressControl('button', 'Unblock Daily Whistle');
+
+    expect(usePreferencesStore.getState().blockedSources).toEqual([]);
+  });
+
+  it('unblocks a topic', async () => {
+    await pressControl('button', 'Unblock Chelsea');
+
+    expect(usePreferencesStore.getState().blockedTopics).toEqual([]);
+  });
+
+  it.each(['Daily Whistle', 'Chelsea'])('blocks %s again on Undo', async name => {
+    await pressControl('button', `Unblock ${name}`);
+
+    await pressControl('button', 'Undo');
+
+    expect(screen.getByRole('button', { name: `Unblock ${name}` })).toBeVisible();
+  });
+});

@@ -1,0 +1,53 @@
+import { StyleSheet } from 'react-native';
+import { useClusterList } from '../../hooks/useClusterList';
+import { useTopicList } from '../../hooks/useTopicList';
+import { spacing } from '../../styles';
+import { ClusterList } from '../feed/ClusterList';
+import { TopicListPlaceholder } from '../topics/TopicListPlaceholder';
+import { TopicRow, TopicRowsSkeleton } from '../topics/TopicRow';
+import { AppText, SectionHeader } from '../ui';
+
+/** Keeps the first story above the keyboard. */
+const MAX_TOPIC_COUNT = 3;
+
+export function SearchResults({ searchText }: { searchText: string }) {
+  const topicsQuery = useTopicList({ q: searchText });
+  const clustersQuery = useClusterList({ q: searchText });
+  const topics = topicsQuery.data?.slice(0, MAX_TOPIC_COUNT) ?? [];
+  const hasTopics = topics.length > 0;
+  const hasClusters = Boolean(clustersQuery.data?.length);
+  const refetchResults = () => Promise.all([topicsQuery.refetch(), clustersQuery.refetch()]);
+
+  return (
+    <ClusterList
+      key={searchText}
+      query={{ ...clustersQuery, refetch: refetchResults }}
+      header={
+        <>
+          {hasTopics && <SectionHeader title="Topics" />}
+          {topics.map(topic => (
+            <TopicRow key={topic.id} topic={topic} />
+          ))}
+          {(hasTopics || hasClusters) && <SectionHeader title="Stories" />}
+        </>
+      }
+      empty={
+        hasTopics ? (
+          <AppText color="textMuted" style={styles.noClusters}>
+            No matching stories in the last 90 days.
+          </AppText>
+        ) : (
+          <TopicListPlaceholder
+            query={topicsQuery}
+            searchText={searchText}
+            skeleton={<TopicRowsSkeleton rowCount={MAX_TOPIC_COUNT} />}
+          />
+        )
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  noClusters: { paddingHorizontal: spacing.gutter },
+});
