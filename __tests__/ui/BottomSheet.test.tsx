@@ -1,18 +1,18 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { BottomSheet, SheetRow } from '../../src/components/ui';
 
-function finishAnimations() {
-  act(() => jest.runAllTimers());
+async function finishAnimations() {
+  await act(() => jest.runAllTimersAsync());
 }
 
-function renderSheet() {
+async function renderSheet() {
   const handlers = { onClose: jest.fn(), onShare: jest.fn() };
   render(
     <BottomSheet isVisible onClose={handlers.onClose}>
       <SheetRow label="Share" onPress={handlers.onShare} />
     </BottomSheet>,
   );
-  finishAnimations();
+  await finishAnimations();
   return { ...handlers, shareRow: screen.getByRole('button', { name: 'Share' }) };
 }
 
@@ -20,29 +20,29 @@ beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
 
 describe('BottomSheet', () => {
-  it("defers a row's action while the sheet is closing", () => {
-    const { shareRow, onShare } = renderSheet();
+  it("defers a row's action while the sheet is closing", async () => {
+    const { shareRow, onShare } = await renderSheet();
 
     fireEvent.press(shareRow);
 
     expect(onShare).not.toHaveBeenCalled();
   });
 
-  it("runs a row's action once after a double tap", () => {
-    const { shareRow, onShare } = renderSheet();
+  it("runs a row's action once after a double tap", async () => {
+    const { shareRow, onShare } = await renderSheet();
 
     fireEvent.press(shareRow);
     fireEvent.press(shareRow);
-    finishAnimations();
+    await finishAnimations();
 
     expect(onShare).toHaveBeenCalledTimes(1);
   });
 
-  it("closes on Android's back button", () => {
-    const { shareRow, onClose } = renderSheet();
+  it("closes on Android's back button", async () => {
+    const { onClose } = await renderSheet();
 
-    fireEvent(shareRow, 'requestClose');
-    finishAnimations();
+    fireEvent(screen.root, 'requestClose');
+    await finishAnimations();
 
     expect(onClose).toHaveBeenCalledTimes(1);
   });
