@@ -1,0 +1,17 @@
+import MessagesSquare from 'lucide-react-native/icons/messages-square';
+import { useCanContribute } from '../../hooks/community/useMember';
+import { useOpenCompose } from '../../hooks/community/useOpenCompose';
+import { EmptyState } from '../ui';
+
+export function NoPostsState() {
+  const canContribute = useCanContribute();
+  const openCompose = useOpenCompose();
+  return (
+    <EmptyState
+      icon={MessagesSquare}
+      title="No posts yet"
+      hint="Share your take on a transfer, or put a question to a vote."
+      action={canContribute ? { label: 'Write a post', onPress: openCompose } : undefined}
+    />
+  );
+}

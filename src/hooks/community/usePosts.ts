@@ -1,0 +1,106 @@
+import {
+  useInfiniteQuery,
+  useMutation,
+  useMutationState,
+  useQuery,
+  useQueryClient,
+} from '@tanstack/react-query';
+import { useEffect } from 'react';
+import {
+  createPost,
+  deletePost,
+  describeError,
+  getPost,
+  listOwnPosts,
+  listPosts,
+  type Post,
+  type PostInput,
+  type PostSort,
+} from '../../api';
+import { useDraftsStore } from '../../store/draftsStore';
+import { useSavedItemsStore } from '../../store/savedItemsStore';
+import { showToast } from '../../store/toastStore';
+import { CURSOR_PAGING, flattenPages } from '../../utils/community/pages';
+import { addCachedPost, findCachedPost, removeCachedPost, updateListedPost } from './cache';
+import { recordContribution, recordSuspension, showMutationError } from './mutationEffects';
+import { communityKeys } from './queryKeys';
+
+const CREATE_POST_MUTATION_KEY = ['createPost'];
+
+export function usePostList(list: PostSort | 'own') {
+  return useInfiniteQuery({
+    queryKey: communityKeys.postList(list),
+    queryFn: ({ pageParam: cursor, signal }) =>
+      list === 'own'
+        ? listOwnPosts({ cursor }, { signal })
+        : listPosts({ sort: list, cursor }, { signal }),
+    ...CURSOR_PAGING,
+    select: flattenPages<Post>,
+    staleTime: 0,
+  });
+}
+
+/** Until the server answers, `post` is the copy that a list or Read Later holds. */
+export function usePost(postId: string) {
+  const queryClient = useQueryClient();
+  const { data, error, refetch } = useQuery({
+    queryKey: communityKeys.post(postId),
+    queryFn: ({ signal }) => getPost(postId, { signal }),
+    staleTime: 0,
+  });
+  const { status } = describeError(error);
+  // A link with a malformed id is answered with 400.
+  const isUnavailable = status === 404 || status === 400;
+
+  useEffect(() => {
+    if (isUnavailable) {
+      removeCachedPost(queryClient, postId);
+    } else if (data) {
+      updateListedPost(queryClient, postId, () => data);
+      useSavedItemsStore.getState().refreshPost(data);
+    }
+  }, [queryClient, postId, data, isUnavailable]);
+
+  const post = isUnavailable ? undefined : (data ?? findCachedPost(queryClient, postId));
+  return { post, isUnavailable, error, refetch };
+}
+
+export function useCreatePost() {
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationKey: CREATE_POST_MUTATION_KEY,
+    mutationFn: (input: PostInput) => createPost(input),
+    onSuccess: ({ post, awardedBadges }) => {
+      const { postDraft, clearPostDraft } = useDraftsStore.getState();
+      if (postDraft?.id === post.id) {
+        clearPostDraft();
+      }
+      addCachedPost(queryClient, post);
+      recordContribution(queryClient, awardedBadges);
+      showToast('Posted');
+    },
+    onError: recordSuspension,
+  });
+}
+
+/** Returns a value that changes whenever the member publishes a post. */
+export function useLastPublicationTime(): number | undefined {
+  return useMutationState({
+    filters: { mutationKey: CREATE_POST_MUTATION_KEY, status: 'success' },
+    select: mutation => mutation.state.submittedAt,
+  }).at(-1);
+}
+
+export function useDeletePost(onDeleted?: () => void) {
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: (post: Post) => deletePost(post.id),
+    onSuccess: (_response, post) => {
+      removeCachedPost(queryClient, post.id);
+      queryClient.invalidateQueries({ queryKey: communityKeys.activity });
+      showToast('Post deleted');
+      onDeleted?.();
+    },
+    onError: showMutationError,
+  });
+}
