@@ -1,10 +1,17 @@
 import type { PathConfigMap } from '@react-navigation/native';
+import { SubscriptionScreen } from '../../screens/subscription/SubscriptionScreen';
 import { Stack } from '../stack';
 
 export type SubscriptionParamList = {
   Subscription: undefined;
 };
 
-export const subscriptionLinks: PathConfigMap<SubscriptionParamList> = {};
+export const subscriptionLinks: PathConfigMap<SubscriptionParamList> = {
+  Subscription: 'subscription',
+};
 
-export const subscriptionScreens = <Stack.Group>{null}</Stack.Group>;
+export const subscriptionScreens = (
+  <Stack.Group screenOptions={{ presentation: 'fullScreenModal' }}>
+    <Stack.Screen name="Subscription" component={SubscriptionScreen} />
+  </Stack.Group>
+);
