@@ -35,7 +35,9 @@ func (article *article) groupPeople() []*candidate {
 		}
 		person := candidates[index]
 		person.mentions = append(person.mentions, current)
-		if len(current.words) > len(person.fullest.words) && !person.fullest.isListedFullName() && !current.isUncertain {
+		// A slug puts unrelated names side by side, so only a listed full name there completes a surname.
+		isReliable := current.isListedFullName() || current.field.kind != fieldSlug && !current.isUncertain
+		if isReliable && len(current.words) > len(person.fullest.words) && !person.fullest.isListedFullName() {
 			person.fullest = current
 		}
 	}
@@ -43,6 +45,10 @@ func (article *article) groupPeople() []*candidate {
 		article.identifyPerson(person)
 	}
 	return candidates
+}
+
+func (mention *mention) getLastWord() string {
+	return mention.words[len(mention.words)-1]
 }
 
 func (mention *mention) isListedFullName() bool {
@@ -89,7 +95,8 @@ func (person *candidate) hasKind(kind entityKind) bool {
 
 func (person *candidate) buildPerson() Person {
 	words := person.fullest.words
-	built := Person{Name: person.fullest.original}
+	// The title's short form shows which word is the surname: it comes first in Korean names.
+	built := Person{Name: person.fullest.original, Surname: person.mentions[0].getLastWord()}
 	if person.fullest.field.isCaseless {
 		built.Name = cases.Title(language.Und).String(built.Name)
 	}
@@ -97,10 +104,10 @@ func (person *candidate) buildPerson() Person {
 	if person.entity != nil {
 		words = person.entity.nameWords
 		built.Name, built.TopicID = person.entity.topic.Name, person.entity.topic.ID
+		built.Surname = words[len(words)-1]
 		hasGivenName = hasGivenName || person.isAtNamedClub
 	}
-	built.Surname = words[len(words)-1]
-	if hasGivenName && len(words) > 1 {
+	if hasGivenName && words[0] != built.Surname {
 		built.GivenName = words[0]
 	}
 	return built

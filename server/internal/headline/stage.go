@@ -68,9 +68,10 @@ func (field *field) applyHedges(match phrase.Match, clause span) Stage {
 }
 
 // precedingStages gives the stage of a deal that is about to reach another: "set to sign" is agreed.
+// So is "set for a medical", because a medical follows the agreement.
 var precedingStages = map[Stage]Stage{
 	StageNegotiating: StageRumour,
-	StageAgreed:      StageNegotiating,
+	StageAgreed:      StageAgreed,
 	StageConfirmed:   StageAgreed,
 }
 

@@ -78,7 +78,7 @@ func (article *article) scoreSubject(person *candidate) int {
 func (article *article) listPossibleSurnames() []string {
 	var surnames []string
 	for _, person := range article.people {
-		surname := person.fullest.words[len(person.fullest.words)-1]
+		surname := person.fullest.getLastWord()
 		isOrdinaryWord := person.fullest.field.isCaseless && article.vocabulary.commonWords[surname]
 		isStaff := person.hasKind(entityManager) || person.hasKind(entityCommentator)
 		if person.isUncertain() && !isOrdinaryWord && !isStaff && !person.hasLabel(labelBystander) {
