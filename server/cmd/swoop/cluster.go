@@ -75,8 +75,8 @@ func clusterRecords(analyzer *headline.Analyzer, records []articleRecord) []pred
 		analysis := analyzer.Analyze(headline.Input{
 			Title: record.Title, Description: record.Description, URL: record.URL, Language: record.Language,
 		})
-		predictions[position] = predictionRecord{ID: record.ID, IsTransfer: analysis.IsTransfer, TopicIDs: []string{}}
-		if analysis.IsTransfer {
+		predictions[position] = predictionRecord{ID: record.ID, TopicIDs: []string{}}
+		if analysis.IsCandidate() {
 			articles = append(articles, &cluster.Article{
 				ID: int64(position), SourceID: record.Source, PublishedAt: record.publicationTime, Analysis: analysis,
 			})
@@ -88,6 +88,9 @@ func clusterRecords(analyzer *headline.Analyzer, records []articleRecord) []pred
 	var clusterCount int64
 	for _, article := range articles {
 		match := index.Match(*article)
+		if !match.Analysis.IsTransfer {
+			continue
+		}
 		if !match.IsFound {
 			clusterCount++
 			match.ClusterID = clusterCount
@@ -96,6 +99,7 @@ func clusterRecords(analyzer *headline.Analyzer, records []articleRecord) []pred
 		index.Add(match.ClusterID, *article)
 
 		prediction := &predictions[article.ID]
+		prediction.IsTransfer = true
 		prediction.ClusterID = new(strconv.FormatInt(match.ClusterID, 10))
 		prediction.TopicIDs = cluster.Summarize([]cluster.Article{*article}).TopicIDs
 		if article.Analysis.Stage != "" {

@@ -17,7 +17,9 @@ type Index struct {
 	clustersByID map[int64]*state
 	byTitleWord  postingLists
 	// bySurname has one posting per cluster.
-	bySurname     postingLists
+	bySurname postingLists
+	// byDeal has a posting for each of listReportKeys of the articles that are not follow-ups.
+	byDeal        postingLists
 	indexedTitles map[clusterTitle]bool
 }
 
@@ -31,7 +33,8 @@ type Match struct {
 	// ClusterID is set if IsFound. Otherwise the article starts a cluster.
 	ClusterID int64
 	IsFound   bool
-	// Analysis is the article's, with the Person filled in if an open cluster identified one. Store this one.
+	// Analysis replaces the article's: earlier articles may supply its Person, or set IsTransfer for a follow-up.
+	// If IsTransfer is false, discard the article.
 	Analysis headline.Analysis
 }
 
@@ -41,6 +44,7 @@ func NewIndex() *Index {
 		clustersByID:  map[int64]*state{},
 		byTitleWord:   postingLists{},
 		bySurname:     postingLists{},
+		byDeal:        postingLists{},
 		indexedTitles: map[clusterTitle]bool{},
 	}
 }
@@ -58,6 +62,11 @@ func (index *Index) Add(clusterID int64, article Article) {
 	if cluster.person.Surname != previousSurname {
 		index.bySurname.insertPosting(cluster.person.Surname, added)
 	}
+	if !article.Analysis.IsFollowUp {
+		for _, key := range listReportKeys(article.Analysis) {
+			index.byDeal.insertPosting(key, added)
+		}
+	}
 	// Syndicated copies repeat a title, and one posting per cluster is enough.
 	if title := (clusterTitle{clusterID, strings.Join(added.titleWords, " ")}); !index.indexedTitles[title] {
 		index.indexedTitles[title] = true
@@ -69,6 +78,10 @@ func (index *Index) Add(clusterID int64, article Article) {
 
 // Match applies the title rule and then the same-deal rule. It doesn't change the index.
 func (index *Index) Match(article Article) Match {
+	if !article.Analysis.IsTransfer && !index.followsReport(article) {
+		return Match{}
+	}
+	article.Analysis.IsTransfer = true
 	if article.Analysis.Person.IsZero() {
 		article.Analysis.Person = index.identifyPerson(article)
 	}
@@ -80,18 +93,6 @@ func (index *Index) Match(article Article) Match {
 		return Match{Analysis: article.Analysis}
 	}
 	return Match{ClusterID: cluster.id, IsFound: true, Analysis: article.Analysis}
-}
-
-// identifyPerson returns the person of an open cluster that has one of the article's possible surnames and clubs.
-func (index *Index) identifyPerson(article Article) headline.Person {
-	for _, surname := range article.Analysis.PossibleSurnames {
-		for _, candidate := range index.bySurname.findPostings(surname, article.PublishedAt) {
-			if candidate.cluster.acceptsArticle(article) && candidate.cluster.sharesClub(article.Analysis) {
-				return candidate.cluster.person
-			}
-		}
-	}
-	return headline.Person{}
 }
 
 // matchByTitle returns the cluster with the most similar title among those that share a topic

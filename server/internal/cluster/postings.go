@@ -23,8 +23,13 @@ func (lists postingLists) insertPosting(key string, inserted *posting) {
 
 // findPostings returns the postings of key within FeedWindow of instant, which include those of every open cluster.
 func (lists postingLists) findPostings(key string, instant time.Time) []*posting {
+	return lists.findPostingsBetween(key, instant.Add(-FeedWindow), instant.Add(FeedWindow))
+}
+
+// findPostingsBetween includes start and end.
+func (lists postingLists) findPostingsBetween(key string, start, end time.Time) []*posting {
 	list := lists[key]
-	return list[countUntil(list, instant.Add(-FeedWindow).Unix()-1):countUntil(list, instant.Add(FeedWindow).Unix())]
+	return list[countUntil(list, start.Unix()-1):countUntil(list, end.Unix())]
 }
 
 // countUntil returns the number of postings published at or before unixSeconds.

@@ -18,6 +18,19 @@ var stageRanks = map[headline.Stage]int{
 	headline.StageConfirmed:   5,
 }
 
+// reportsOtherDeal reports whether the article's stage may belong to a deal other than the cluster's.
+// A confirmation must name the cluster's buyer, unless both are about a new contract.
+func (cluster *state) reportsOtherDeal(article Article) bool {
+	analysis := article.Analysis
+	switch {
+	case !cluster.hasBuyer() || slices.ContainsFunc(analysis.BuyerIDs, cluster.isBuyer):
+		return false
+	case analysis.IsRenewal:
+		return 2*cluster.renewalCount <= cluster.articleCount
+	}
+	return analysis.IsBuyerExplicit || analysis.Stage == headline.StageConfirmed
+}
+
 // deriveStage replays the credible reports among articles, which are ordered oldest first.
 func deriveStage(articles []Article) (stage headline.Stage, articleID int64) {
 	for index, article := range articles {

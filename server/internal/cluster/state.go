@@ -13,7 +13,7 @@ const MaxIdleTime = 72 * time.Hour
 
 // The votes of one article for a cluster's buying club.
 const (
-	soleBuyerVotes     = 2
+	explicitBuyerVotes = 4
 	possibleBuyerVotes = 1
 	sellerVotes        = -1
 )
@@ -37,12 +37,14 @@ type state struct {
 	firstSeen    time.Time
 	lastUpdated  time.Time
 	isRoundup    bool
+	renewalCount int
 	person       headline.Person
 	// fullNames counts the articles that give more than the person's surname.
-	fullNames tally[headline.Person]
-	buyers    tally[string]
-	clubs     tally[headline.Club]
-	leagues   tally[string]
+	fullNames        tally[headline.Person]
+	hasExplicitBuyer bool
+	buyers           tally[string]
+	clubs            tally[headline.Club]
+	leagues          tally[string]
 }
 
 func (cluster *state) addArticle(article Article) {
@@ -55,10 +57,13 @@ func (cluster *state) addArticle(article Article) {
 	}
 	cluster.articleCount++
 	cluster.isRoundup = analysis.IsRoundup
+	if analysis.IsRenewal {
+		cluster.renewalCount++
+	}
 	cluster.addPerson(analysis.Person)
 	buyerVotes := possibleBuyerVotes
-	if len(analysis.BuyerIDs) == 1 {
-		buyerVotes = soleBuyerVotes
+	if analysis.IsBuyerExplicit {
+		buyerVotes, cluster.hasExplicitBuyer = explicitBuyerVotes, true
 	}
 	for _, clubID := range analysis.BuyerIDs {
 		cluster.buyers.addVotes(clubID, buyerVotes)
@@ -102,7 +107,8 @@ func (cluster *state) hasSamePerson(analysis headline.Analysis) bool {
 	case left.Surname != right.Surname:
 		return false
 	case left.TopicID != "" && right.TopicID != "":
-		return left.TopicID == right.TopicID
+		// Players with one full name can't be told apart without their clubs.
+		return left.TopicID == right.TopicID || left.Name == right.Name && cluster.sharesClub(analysis)
 	case left.GivenName != "" && right.GivenName != "":
 		length := min(len(left.GivenName), len(right.GivenName), givenNamePrefixLength)
 		return strings.HasPrefix(left.GivenName, right.GivenName[:length])
@@ -122,19 +128,44 @@ func (cluster *state) sharesTopic(analysis headline.Analysis) bool {
 		slices.ContainsFunc(analysis.LeagueIDs, func(leagueID string) bool { return cluster.leagues.getVotes(leagueID) > 0 })
 }
 
+func (cluster *state) hasBuyer() bool {
+	_, maxVotes := cluster.buyers.findLeader()
+	return maxVotes > 0
+}
+
 // isBuyer reports whether clubID has the most votes as the buyer, alone or in a tie.
 func (cluster *state) isBuyer(clubID string) bool {
 	_, maxVotes := cluster.buyers.findLeader()
 	return maxVotes > 0 && cluster.buyers.getVotes(clubID) == maxVotes
 }
 
-func (cluster *state) isSeller(clubID string) bool {
-	return cluster.buyers.getVotes(clubID) < 0
+// isSeller reports whether the cluster's articles call clubID the seller. Against an article that only presumes
+// its buyer, it is enough that half of them name the club.
+func (cluster *state) isSeller(clubID string, analysis headline.Analysis) bool {
+	isOftenNamed := 2*cluster.clubs.getVotes(cluster.findClub(clubID)) >= cluster.articleCount
+	return cluster.buyers.getVotes(clubID) < 0 || isOftenNamed && !analysis.IsBuyerExplicit
+}
+
+// findClub returns the zero Club if no article has clubID among its Clubs.
+func (cluster *state) findClub(clubID string) headline.Club {
+	for _, entry := range cluster.clubs {
+		if entry.key.ID == clubID {
+			return entry.key
+		}
+	}
+	return headline.Club{}
 }
 
 // hasDifferentBuyer disregards a supposed buyer that the cluster knows to be the selling club.
+// A cluster whose buyer is only presumed agrees with any article that names that club.
 func (cluster *state) hasDifferentBuyer(analysis headline.Analysis) bool {
-	_, maxVotes := cluster.buyers.findLeader()
-	namesBuyer := slices.ContainsFunc(analysis.BuyerIDs, func(clubID string) bool { return !cluster.isSeller(clubID) })
-	return maxVotes > 0 && namesBuyer && !slices.ContainsFunc(analysis.BuyerIDs, cluster.isBuyer)
+	if analysis.IsRenewal && len(analysis.BuyerIDs) == 0 {
+		// A new contract is with the person's own club, even if the article doesn't name it.
+		return cluster.hasExplicitBuyer && cluster.renewalCount == 0
+	}
+	if !cluster.hasExplicitBuyer && cluster.sharesClub(analysis) {
+		return false
+	}
+	namesBuyer := slices.ContainsFunc(analysis.BuyerIDs, func(clubID string) bool { return !cluster.isSeller(clubID, analysis) })
+	return cluster.hasBuyer() && namesBuyer && !slices.ContainsFunc(analysis.BuyerIDs, cluster.isBuyer)
 }

@@ -40,7 +40,7 @@ func Summarize(articles []Article) Summary {
 		cluster.addArticle(article)
 		sourceIDs = appendDistinct(sourceIDs, article.SourceID)
 	}
-	stage, stageArticleID := deriveStage(articles)
+	stage, stageArticleID := deriveStage(slices.DeleteFunc(articles, cluster.reportsOtherDeal))
 	return Summary{
 		PersonKey:      cluster.person.Key(),
 		PersonName:     cluster.person.Name,
@@ -58,12 +58,7 @@ func Summarize(articles []Article) Summary {
 // findBuyer returns the zero Club if the buyer is unknown or outside the catalogue.
 func (cluster *state) findBuyer() headline.Club {
 	buyerID, _ := cluster.buyers.findLeader()
-	for _, entry := range cluster.clubs {
-		if entry.key.ID == buyerID {
-			return entry.key
-		}
-	}
-	return headline.Club{}
+	return cluster.findClub(buyerID)
 }
 
 func (cluster *state) listTopicIDs() []string {

@@ -18,6 +18,13 @@ type Input struct {
 // Analysis is everything that clustering needs to know about an article. It is stored as JSON.
 type Analysis struct {
 	IsTransfer bool `json:"isTransfer"`
+	// IsFollowUp marks an article whose title names a person but whose wording alone doesn't make it transfer news.
+	// Clustering sets IsTransfer if an earlier article reported that person's deal.
+	IsFollowUp bool `json:"isFollowUp,omitempty"`
+	// HasTransferHint is true for a follow-up whose title has a word such as "future" or "exit".
+	HasTransferHint bool `json:"hasTransferHint,omitempty"`
+	// IsRenewal marks a new contract. The person's own club is then the buyer.
+	IsRenewal bool `json:"isRenewal,omitempty"`
 	// IsRoundup marks gossip columns, live blogs and lists. They have no Person, Stage or Fee.
 	IsRoundup bool `json:"isRoundup,omitempty"`
 	// Person is the player or manager whose deal the article reports, or zero.
@@ -28,7 +35,9 @@ type Analysis struct {
 	Clubs []Club `json:"clubs,omitempty"`
 	// LeagueIDs are the leagues that the title names.
 	LeagueIDs []string `json:"leagueIds,omitempty"`
-	// BuyerIDs holds the buying club, or every candidate when the wording doesn't single one out.
+	// IsBuyerExplicit is true when wording such as "joins" or "bid for" identifies the buying club.
+	IsBuyerExplicit bool `json:"isBuyerExplicit,omitempty"`
+	// BuyerIDs holds the explicit buyer, or else every club that may be the buyer, likeliest first.
 	// Like SellerIDs, it may name clubs outside the catalogue, which Clubs omits.
 	BuyerIDs  []string `json:"buyerIds,omitempty"`
 	SellerIDs []string `json:"sellerIds,omitempty"`
@@ -38,6 +47,11 @@ type Analysis struct {
 	Specificity int   `json:"specificity,omitempty"`
 	Stage       Stage `json:"stage,omitempty"`
 	Fee         *Fee  `json:"fee,omitempty"`
+}
+
+// IsCandidate reports whether clustering may accept the article.
+func (analysis Analysis) IsCandidate() bool {
+	return analysis.IsTransfer || analysis.IsFollowUp
 }
 
 // Person is a player or manager, who need not be in the catalogue.

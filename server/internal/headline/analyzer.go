@@ -41,22 +41,18 @@ func NewAnalyzer(topics []catalog.Topic) (*Analyzer, error) {
 	return &Analyzer{names: names, vocabularies: vocabularies}, nil
 }
 
-// Analyze reads one article. For an article that is not transfer news it returns the zero Analysis.
+// Analyze reads one article. For an article that is no candidate for clustering it returns the zero Analysis.
 func (analyzer *Analyzer) Analyze(input Input) Analysis {
 	article := analyzer.tokenizeArticle(input)
 	titleWords := article.listTitleWords()
 	article.findMentions()
 	article.people = article.groupPeople()
 	article.subject = article.chooseSubject()
-	if !article.isTransferNews(input.IsFromTransferFeed) {
+	analysis := article.classifyNews(input.IsFromTransferFeed)
+	if !analysis.IsCandidate() {
 		return Analysis{}
 	}
-	analysis := Analysis{
-		IsTransfer: true,
-		IsRoundup:  article.isRoundup(),
-		TitleWords: titleWords,
-		LeagueIDs:  article.listTitleLeagueIDs(),
-	}
+	analysis.TitleWords, analysis.LeagueIDs = titleWords, article.listTitleLeagueIDs()
 	parties := article.groupParties()
 	if !analysis.IsRoundup {
 		article.describeDeal(&analysis, parties)
@@ -104,7 +100,9 @@ func (article *article) matchPatterns() {
 }
 
 func (article *article) describeDeal(analysis *Analysis, parties []*party) {
-	analysis.BuyerIDs, analysis.SellerIDs = chooseBuyerIDs(parties), listSellerIDs(parties)
+	analysis.IsRenewal = article.isAboutRenewal()
+	analysis.BuyerIDs, analysis.IsBuyerExplicit = article.chooseBuyerIDs(parties)
+	analysis.SellerIDs = listSellerIDs(parties)
 	analysis.Stage = article.detectStage()
 	// An amount beside a new contract or a manager's job is pay or compensation.
 	if !article.isAboutRenewal() && !article.isAboutManagerJob() && (article.subject != nil || analysis.Stage != "") {
@@ -119,7 +117,7 @@ func (article *article) describeDeal(analysis *Analysis, parties []*party) {
 }
 
 func (article *article) computeSpecificity(parties []*party, buyerIDs []string) int {
-	if article.subject.mentions[0].field.kind != fieldTitle {
+	if !article.hasSubjectInTitle() {
 		return 0
 	}
 	for _, club := range parties {

@@ -11,29 +11,53 @@ const maxDefaultClubRank = 40
 // resolveAmbiguousClubs turns an alias such as "United" into a club where the article supports one.
 func (article *article) resolveAmbiguousClubs() {
 	for _, current := range article.mentions {
-		if club := article.chooseAmbiguousClub(current); club != nil {
+		if len(current.ambiguousClubs) == 0 {
+			continue
+		}
+		if article.isSurname(current) {
+			current.entities, current.isUncertain = article.names.peopleByName[current.getLastWord()], false
+			current.setKind(entityPlayer)
+		} else if club := article.chooseAmbiguousClub(current); club != nil {
 			current.entities = []*entity{club}
 			current.setKind(club.kind)
+		} else if !current.isUncertain {
+			// Patterns still read "the Blues" as a club when it is unknown which one.
+			current.field.tokens[current.index].Text = placeholders[entityClub]
 		}
 	}
 }
 
+// isSurname reports whether a one-word alias ends a full name in the article, or names a player of a named club.
+func (article *article) isSurname(alias *mention) bool {
+	word := alias.getLastWord()
+	endsFullName := func(other *mention) bool {
+		return other.isPerson() && other.hasGivenName && other.getLastWord() == word
+	}
+	isAtNamedClub := func(player *entity) bool { return article.namesClub(player.topic.ClubID) }
+	return len(alias.words) == 1 &&
+		(slices.ContainsFunc(article.mentions, endsFullName) || slices.ContainsFunc(article.names.peopleByName[word], isAtNamedClub))
+}
+
 // chooseAmbiguousClub prefers a club that the article also names in full, then the alias's only club,
-// then a famous club whose name contains the alias.
+// then the only or a famous club whose name contains the alias.
 func (article *article) chooseAmbiguousClub(alias *mention) *entity {
 	for _, club := range alias.ambiguousClubs {
 		if article.namesClub(club.topic.ID) {
 			return club
 		}
 	}
-	if len(alias.ambiguousClubs) == 0 || alias.isUncertain {
+	if alias.isUncertain {
 		return nil
 	}
-	club := alias.ambiguousClubs[0]
-	isPartOfName := containsWords(strings.Split(club.topic.ID, "-"), alias.words)
-	isOnlyClub := len(alias.ambiguousClubs) == 1 && (isPartOfName || !alias.field.isCaseless)
-	if isOnlyClub || isPartOfName && club.topic.PopularityRank <= maxDefaultClubRank && alias.field.kind != fieldSlug {
-		return club
+	// Without capitals, a nickname such as "Saints" can't be told from the ordinary word.
+	if len(alias.ambiguousClubs) == 1 && !alias.field.isCaseless {
+		return alias.ambiguousClubs[0]
+	}
+	owners := slices.DeleteFunc(slices.Clone(alias.ambiguousClubs), func(club *entity) bool {
+		return club.topic.LeagueID == "" || !containsWords(strings.Split(club.topic.ID, "-"), alias.words)
+	})
+	if len(owners) == 1 || len(owners) > 1 && owners[0].topic.PopularityRank <= maxDefaultClubRank && alias.field.kind != fieldSlug {
+		return owners[0]
 	}
 	return nil
 }
@@ -62,6 +86,21 @@ func (article *article) namesClub(clubID string) bool {
 	return slices.ContainsFunc(article.mentions, func(current *mention) bool {
 		return current.kind == entityClub && current.entities[0].topic.ID == clubID
 	})
+}
+
+func (article *article) namesOnlyUnlistedClubs() bool {
+	hasUnlistedClub := false
+	for _, current := range article.mentions {
+		if current.kind == entityClub && isListedClub(current.entities[0].topic.ID) {
+			return false
+		}
+		hasUnlistedClub = hasUnlistedClub || current.kind == entityClub
+	}
+	return hasUnlistedClub
+}
+
+func isListedClub(clubID string) bool {
+	return !strings.HasPrefix(clubID, unlistedClubPrefix)
 }
 
 func (article *article) listTitleLeagueIDs() []string {

@@ -17,6 +17,8 @@ const (
 	noFootballPoints = -1
 	// maxCountedMatches bounds how many matches of one label in one field add points.
 	maxCountedMatches = 2
+	// minRoundupPlayerCount is how many players in one sentence make the article a round-up.
+	minRoundupPlayerCount = 3
 )
 
 // evidencePoints are the points per match of a label in the title, the description and the slug.
@@ -24,15 +26,26 @@ var evidencePoints = map[phrase.Label][fieldCount]int{
 	labelTransfer:     {5, 2, 3},
 	labelManagerJob:   {4, 1, 1},
 	labelRenewal:      {4, 1, 1},
-	labelTransferHint: {2, 1, 0},
+	labelTransferHint: {2, 1, 1},
 	labelOtherNews:    {-3, -1, 0},
 }
 
-// isTransferNews weighs the wording for transfers against the wording for other news.
-func (article *article) isTransferNews(isFromTransferFeed bool) bool {
-	if article.fields[fieldTitle].hasLabel(labelExcluded) || article.sections.hasLabel(labelExcluded) {
-		return false
+// classifyNews returns an Analysis with only the flags that say what kind of news the article is.
+func (article *article) classifyNews(isFromTransferFeed bool) Analysis {
+	title := article.fields[fieldTitle]
+	switch {
+	case title.hasLabel(labelExcluded) || article.sections.hasLabel(labelExcluded):
+		return Analysis{}
+	case article.scoreTransferEvidence(isFromTransferFeed) >= minTransferPoints:
+		return Analysis{IsTransfer: true, IsRoundup: article.isRoundup()}
+	case article.hasSubjectInTitle() && !title.hasLabel(labelOtherNews) && !article.isRoundup():
+		return Analysis{IsFollowUp: true, HasTransferHint: title.hasLabel(labelTransferHint)}
 	}
+	return Analysis{}
+}
+
+// scoreTransferEvidence weighs the wording for transfers against the wording for other news.
+func (article *article) scoreTransferEvidence(isFromTransferFeed bool) int {
 	points := 0
 	for label, pointsByField := range evidencePoints {
 		for _, field := range article.fields {
@@ -48,12 +61,38 @@ func (article *article) isTransferNews(isFromTransferFeed bool) bool {
 	if !slices.ContainsFunc(article.mentions, func(current *mention) bool { return len(current.entities) > 0 }) {
 		points += noFootballPoints
 	}
-	return points >= minTransferPoints
+	return points
 }
 
 // isRoundup reports whether the article covers several stories.
 func (article *article) isRoundup() bool {
-	return article.fields[fieldTitle].hasLabel(labelRoundup)
+	title := article.fields[fieldTitle]
+	return title.hasLabel(labelRoundup) ||
+		article.countPlayers(title, span{0, len(title.tokens)}) >= minRoundupPlayerCount ||
+		article.hasListDescription()
+}
+
+// hasListDescription recognizes a gossip column: its description is one sentence that lists several players.
+func (article *article) hasListDescription() bool {
+	description := article.fields[fieldDescription]
+	sentence := description.findSentence(0)
+	return sentence.end == len(description.tokens)-1 && description.tokens[sentence.end].Text == "." &&
+		len(description.splitClauses()) > 2 && article.countPlayers(description, sentence) >= minRoundupPlayerCount
+}
+
+func (article *article) countPlayers(field *field, tokens span) int {
+	playerCount := 0
+	for _, person := range article.people {
+		isPlayer := (len(person.fullest.entities) > 0 || person.fullest.hasGivenName && person.hasLabel(labelSubject)) && !person.isStaff()
+		if isPlayer && !person.isUncertain() && person.isPartyToDeal() && person.isNamedIn(field, tokens) {
+			playerCount++
+		}
+	}
+	return playerCount
+}
+
+func (article *article) hasSubjectInTitle() bool {
+	return article.subject != nil && article.subject.mentions[0].field.kind == fieldTitle
 }
 
 func (article *article) isAboutManagerJob() bool {

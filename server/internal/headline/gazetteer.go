@@ -12,6 +12,9 @@ import (
 // unlistedClubPrefix starts the id of a club that has no topic.
 const unlistedClubPrefix = "unlisted:"
 
+// givenNameVariantLength is how many initial letters a variant shares with a listed given name.
+const givenNameVariantLength = 4
+
 type entityKind int
 
 const (
@@ -33,6 +36,10 @@ type entity struct {
 	nameWords []string
 }
 
+func (person *entity) getSurname() string {
+	return person.nameWords[len(person.nameWords)-1]
+}
+
 // aliasNode is a node of a trie of aliases, keyed by word. Entities are ordered by popularity.
 type aliasNode struct {
 	children       map[string]*aliasNode
@@ -44,10 +51,11 @@ type aliasNode struct {
 type gazetteer struct {
 	aliases aliasNode
 	// peopleByName maps full names, aliases and surnames to people, most popular first.
-	peopleByName map[string][]*entity
-	givenNames   map[string]bool
-	particles    map[string]bool
-	clubAffixes  map[string]bool
+	peopleByName             map[string][]*entity
+	famousPlayersByGivenName map[string][]*entity
+	givenNames               map[string]bool
+	particles                map[string]bool
+	clubAffixes              map[string]bool
 }
 
 func newGazetteer(topics []catalog.Topic) (*gazetteer, error) {
@@ -56,10 +64,11 @@ func newGazetteer(topics []catalog.Topic) (*gazetteer, error) {
 		return nil, err
 	}
 	names := &gazetteer{
-		peopleByName: map[string][]*entity{},
-		givenNames:   buildWordSet(sections["given_names"]),
-		particles:    buildWordSet(sections["particles"]),
-		clubAffixes:  buildWordSet(sections["club_affixes"]),
+		peopleByName:             map[string][]*entity{},
+		famousPlayersByGivenName: map[string][]*entity{},
+		givenNames:               buildWordSet(sections["given_names"]),
+		particles:                buildWordSet(sections["particles"]),
+		clubAffixes:              buildWordSet(sections["club_affixes"]),
 	}
 	byPopularity := func(left, right catalog.Topic) int {
 		return cmp.Or(cmp.Compare(left.PopularityRank, right.PopularityRank), cmp.Compare(left.ID, right.ID))
@@ -110,6 +119,9 @@ func (names *gazetteer) addPerson(person *entity) {
 	if len(person.nameWords) == 0 {
 		return
 	}
+	if givenName := person.nameWords[0]; person.kind == entityPlayer && person.topic.PopularityRank <= maxFamousRank {
+		names.famousPlayersByGivenName[givenName] = append(names.famousPlayersByGivenName[givenName], person)
+	}
 	for _, alias := range append([]string{person.topic.Name}, person.topic.Aliases...) {
 		words := splitAlias(alias)
 		// A one-word name stays out of the trie: it may be the given name of somebody else.
@@ -152,6 +164,17 @@ func (names *gazetteer) findLongestAlias(tokens []phrase.Token) (longest *aliasN
 		}
 	}
 	return longest, tokenCount
+}
+
+// findPeople returns the bearers of a name. It accepts a shortened or misspelt given name: "Seba" for "Sebastiano".
+func (names *gazetteer) findPeople(words []string) []*entity {
+	if people := names.peopleByName[strings.Join(words, " ")]; people != nil || len(words) != 2 {
+		return people
+	}
+	prefix := words[0][:min(len(words[0]), givenNameVariantLength)]
+	return slices.DeleteFunc(slices.Clone(names.peopleByName[words[1]]), func(person *entity) bool {
+		return len(prefix) < givenNameVariantLength || !strings.HasPrefix(person.nameWords[0], prefix)
+	})
 }
 
 // hasWord reports whether word is a known surname or starts an alias.

@@ -47,8 +47,8 @@ func (mention *mention) isPerson() bool {
 // tagMentions finds the field's mentions and replaces the tokens of each with one placeholder.
 func (article *article) tagMentions(field *field) {
 	tokens := field.tokens
-	if article.vocabulary.language == german {
-		tokens = article.splitGenitives(tokens)
+	if article.vocabulary.language == german || article.vocabulary.language == english && field.kind == fieldSlug {
+		tokens = article.splitGenitives(field, tokens)
 	}
 	tagged := make([]phrase.Token, 0, len(tokens))
 	for len(tokens) > 0 {
@@ -87,6 +87,10 @@ func (article *article) readMention(field *field, tokens []phrase.Token) (*menti
 	if found, tokenCount := article.readAlias(field, tokens); tokenCount > 0 {
 		return found, tokenCount
 	}
+	// Without capitals or a dictionary, a surname can't be told from an ordinary word.
+	if field.kind == fieldSlug && article.vocabulary.language != english {
+		return nil, 0
+	}
 	return article.readName(field, tokens)
 }
 
@@ -105,19 +109,22 @@ func (article *article) readAlias(field *field, tokens []phrase.Token) (*mention
 		return nil, 0
 	}
 	if len(node.ambiguousClubs) == 0 {
+		if article.startsWithClubAffix(tokens[tokenCount:]) {
+			return article.newUnlistedClubMention(tokens[:tokenCount]), tokenCount + 1
+		}
 		return nil, tokenCount
 	}
 	// An alias that is also among the other names ("Wednesday") is uncertain.
 	return &mention{kind: entityOther, ambiguousClubs: node.ambiguousClubs, isUncertain: len(node.entities) > 0}, tokenCount
 }
 
-// splitGenitives rewrites the German "Bayerns" as "Bayern" and a possessive.
-func (article *article) splitGenitives(tokens []phrase.Token) []phrase.Token {
+// splitGenitives rewrites a genitive without an apostrophe, as in German and in slugs, as a name and a possessive.
+func (article *article) splitGenitives(field *field, tokens []phrase.Token) []phrase.Token {
 	split := make([]phrase.Token, 0, len(tokens))
 	for _, token := range tokens {
 		stem, hasSuffix := strings.CutSuffix(token.Text, "s")
-		if hasSuffix && token.IsCapitalized() && article.names.hasWord(stem) &&
-			!article.names.hasWord(token.Text) && !article.vocabulary.isKeyword(token.Text) {
+		if hasSuffix && (field.isCaseless || token.IsCapitalized()) && article.names.hasWord(stem) &&
+			!article.names.hasWord(token.Text) && !article.vocabulary.commonWords[token.Text] && !article.vocabulary.isKeyword(token.Text) {
 			token.Text, token.Original = stem, strings.TrimSuffix(token.Original, "s")
 			split = append(split, token, phrase.Token{Text: phrase.Possessive, Offset: token.Offset + len(token.Original)})
 		} else {

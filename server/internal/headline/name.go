@@ -2,7 +2,6 @@ package headline
 
 import (
 	"slices"
-	"strings"
 
 	"swoop/internal/headline/phrase"
 )
@@ -56,9 +55,16 @@ func (article *article) readName(field *field, tokens []phrase.Token) (*mention,
 		return nil, 0
 	}
 	words := listWords(tokens[:tokenCount])
-	people := article.names.peopleByName[strings.Join(words, " ")]
+	people := article.names.findPeople(words)
+	if len(people) == 0 && field.kind == fieldSlug && article.names.peopleByName[words[tokenCount-1]] != nil {
+		// A slug puts unrelated surnames side by side.
+		tokenCount, words, people = 1, words[:1], article.names.findPeople(words[:1])
+	}
+	if field.kind == fieldSlug && tokenCount == 1 && article.names.givenNames[words[0]] {
+		class = wordPossibleName
+	}
 	if len(people) == 0 && class == wordName && article.startsWithClubAffix(tokens[tokenCount:]) {
-		return &mention{kind: entityClub, entities: []*entity{article.names.newUnlistedClub(words)}}, tokenCount + 1
+		return article.newUnlistedClubMention(tokens[:tokenCount]), tokenCount + 1
 	}
 	hasGivenName := tokenCount > 1 && article.names.givenNames[words[0]]
 	found := &mention{kind: entityPlayer, entities: people, isUncertain: class != wordName && !hasGivenName}
@@ -138,6 +144,10 @@ func (article *article) startsWithClubAffix(tokens []phrase.Token) bool {
 	}
 	_, aliasLength := article.names.findLongestAlias(tokens)
 	return article.names.clubAffixes[tokens[0].Text] && aliasLength <= 1
+}
+
+func (article *article) newUnlistedClubMention(tokens []phrase.Token) *mention {
+	return &mention{kind: entityClub, entities: []*entity{article.names.newUnlistedClub(listWords(tokens))}}
 }
 
 // containsWords reports whether name contains every one of words.

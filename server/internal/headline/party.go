@@ -1,8 +1,8 @@
 package headline
 
 import (
+	"cmp"
 	"slices"
-	"strings"
 
 	"swoop/internal/headline/phrase"
 )
@@ -23,22 +23,24 @@ type party struct {
 	points   int
 }
 
+// hasLabel examines the first mention that the wording marks as a buyer or seller, or else the first mention.
+// A slug has no grammar, so its wording counts only for a club that nothing else names.
 func (club *party) hasLabel(label phrase.Label) bool {
-	return slices.ContainsFunc(club.mentions, func(current *mention) bool {
-		// A slug has no grammar, so its wording counts only for a club that nothing else names.
-		return (current.field.kind != fieldSlug || current == club.mentions[0]) && current.hasLabel(label)
+	index := slices.IndexFunc(club.mentions, func(current *mention) bool {
+		return current.field.kind != fieldSlug && (current.hasLabel(labelBuyer) || current.hasLabel(labelSeller))
 	})
+	return club.mentions[max(index, 0)].hasLabel(label)
 }
 
 func (club *party) getFirstFieldKind() fieldKind {
 	return club.mentions[0].field.kind
 }
 
-// groupParties returns the article's clubs in reading order.
+// groupParties returns the clubs that are named in connection with the subject, in reading order.
 func (article *article) groupParties() []*party {
 	var parties []*party
 	for _, current := range article.mentions {
-		if current.kind != entityClub {
+		if current.kind != entityClub || !article.concernsSubject(current) {
 			continue
 		}
 		topic := &current.entities[0].topic
@@ -54,16 +56,30 @@ func (article *article) groupParties() []*party {
 	return parties
 }
 
+// concernsSubject excludes the clauses about other people, and all of a description but one clause:
+// the first that names the subject, or else the opening one.
+func (article *article) concernsSubject(club *mention) bool {
+	clauses := article.listSubjectClauses(club.field)
+	if club.field.kind == fieldDescription && len(clauses) > 0 {
+		index := slices.IndexFunc(clauses, func(clause span) bool { return article.namesSubject(club.field, clause) })
+		return clauses[max(index, 0)].contains(club.index)
+	}
+	return club.field.kind == fieldSlug || slices.ContainsFunc(clauses, func(clause span) bool { return clause.contains(club.index) })
+}
+
 func (article *article) scoreParty(club *party) int {
 	subject, points := article.subject, 0
 	isCurrentClub := subject != nil && subject.entity != nil && subject.entity.topic.ClubID == club.club.ID
+	if article.isAboutRenewal() {
+		if isCurrentClub || club.hasLabel(labelSeller) {
+			return renewingClubPoints
+		}
+		return 0
+	}
 	if club.hasLabel(labelBuyer) {
 		points += buyerPatternPoints
 	} else if club.hasLabel(labelBuyerHint) {
 		points += buyerHintPoints
-	}
-	if article.isAboutRenewal() && (isCurrentClub || club.hasLabel(labelSeller)) {
-		return points + renewingClubPoints
 	}
 	if club.hasLabel(labelSeller) {
 		points += sellerPatternPoints
@@ -74,25 +90,24 @@ func (article *article) scoreParty(club *party) int {
 	return points
 }
 
-// chooseBuyerIDs returns the first club that the wording marks as the buyer, preferring the title's clubs.
-// Without one it returns every club that may be the buyer from the first field that has any.
-func chooseBuyerIDs(parties []*party) []string {
+// chooseBuyerIDs returns the club that the wording marks as the buyer. Without one it returns every club
+// that may be the buyer from the first field that has any.
+func (article *article) chooseBuyerIDs(parties []*party) (buyerIDs []string, isExplicit bool) {
 	candidates := slices.DeleteFunc(slices.Clone(parties), func(club *party) bool {
 		return club.points < 0 || club.mentions[0].hasLabel(labelThirdClub)
 	})
-	if len(candidates) == 0 {
-		return nil
+	slices.SortStableFunc(candidates, func(left, right *party) int {
+		return cmp.Or(cmp.Compare(left.getFirstFieldKind(), right.getFirstFieldKind()), right.points-left.points)
+	})
+	if len(candidates) > 0 && article.isAboutRenewal() {
+		return []string{candidates[0].club.ID}, true
 	}
-	byPoints := func(left, right *party) int { return left.points - right.points }
-	best, firstFieldKind := slices.MaxFunc(candidates, byPoints), candidates[0].getFirstFieldKind()
-	candidates = slices.DeleteFunc(candidates, func(club *party) bool { return club.getFirstFieldKind() != firstFieldKind })
-	if bestOfField := slices.MaxFunc(candidates, byPoints); bestOfField.points > 0 {
-		return []string{bestOfField.club.ID}
+	for _, club := range candidates {
+		if club.points >= buyerPatternPoints {
+			return []string{club.club.ID}, true
+		}
 	}
-	if best.points >= buyerPatternPoints {
-		return []string{best.club.ID}
-	}
-	return listClubIDs(candidates, func(*party) bool { return true })
+	return listClubIDs(candidates, func(club *party) bool { return club.getFirstFieldKind() == candidates[0].getFirstFieldKind() }), false
 }
 
 func listSellerIDs(parties []*party) []string {
@@ -116,7 +131,7 @@ func listTopicClubs(parties []*party, dealClubIDs []string) []Club {
 	var clubs []Club
 	for _, club := range parties {
 		isRelevant := club.getFirstFieldKind() == parties[0].getFirstFieldKind() || slices.Contains(dealClubIDs, club.club.ID)
-		if isRelevant && !strings.HasPrefix(club.club.ID, unlistedClubPrefix) {
+		if isRelevant && isListedClub(club.club.ID) {
 			clubs = append(clubs, club.club)
 		}
 	}

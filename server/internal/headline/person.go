@@ -66,10 +66,16 @@ func (person *candidate) matchesMention(other *mention) bool {
 // being signed, else the bearer of the full name, else the only famous bearer of the surname.
 func (article *article) identifyPerson(person *candidate) {
 	namesakes, words := person.fullest.entities, person.fullest.words
+	if len(namesakes) == 0 && len(words) == 1 {
+		// A given name alone identifies only a player of a named club.
+		namesakes = slices.DeleteFunc(slices.Clone(article.names.famousPlayersByGivenName[words[0]]), func(player *entity) bool {
+			return !article.namesClub(player.topic.ClubID) || person.fullest.field.kind == fieldSlug
+		})
+	}
 	conditions := []func(*entity) bool{
 		func(namesake *entity) bool { return article.namesClub(namesake.topic.ClubID) },
 		func(namesake *entity) bool {
-			return namesake.kind == entityManager && article.isAboutManagerJob() ||
+			return namesake.kind == entityManager && (article.isAboutManagerJob() || article.isAboutRenewal() && len(namesakes) == 1) ||
 				namesake.kind != entityPlayer && !person.hasLabel(labelSubject)
 		},
 		func(namesake *entity) bool {
@@ -77,7 +83,7 @@ func (article *article) identifyPerson(person *candidate) {
 		},
 		func(namesake *entity) bool {
 			isFamous := namesake.topic.PopularityRank <= maxFamousRank || namesake.topic.ClubID == ""
-			return len(namesakes) == 1 && isFamous
+			return len(namesakes) == 1 && namesake.kind == entityPlayer && isFamous && !article.namesOnlyUnlistedClubs()
 		},
 	}
 	for _, condition := range conditions {
@@ -101,10 +107,13 @@ func (person *candidate) buildPerson() Person {
 		built.Name = cases.Title(language.Und).String(built.Name)
 	}
 	hasGivenName := person.fullest.hasGivenName
+	if namesakes := person.fullest.entities; len(namesakes) == 1 {
+		built.Surname = namesakes[0].getSurname()
+	}
 	if person.entity != nil {
 		words = person.entity.nameWords
 		built.Name, built.TopicID = person.entity.topic.Name, person.entity.topic.ID
-		built.Surname = words[len(words)-1]
+		built.Surname = person.entity.getSurname()
 		hasGivenName = hasGivenName || person.isAtNamedClub
 	}
 	if hasGivenName && words[0] != built.Surname {

@@ -10,8 +10,12 @@ import (
 var stagesByPrecedence = []Stage{"", StageRumour, StageNegotiating, StageAgreed, StageConfirmed, StageCancelled}
 
 // detectStage reads the title, and the description's first clause if the title gives no stage.
+// A title without any transfer wording has none.
 func (article *article) detectStage() Stage {
 	title, description := article.fields[fieldTitle], article.fields[fieldDescription]
+	if !slices.ContainsFunc([]phrase.Label{labelTransfer, labelTransferHint, labelRenewal, labelManagerJob}, title.hasLabel) {
+		return ""
+	}
 	var stage Stage
 	for _, clause := range article.listSubjectClauses(title) {
 		if stage == "" || stage == StageRumour {
@@ -21,6 +25,10 @@ func (article *article) detectStage() Stage {
 	if lead, isFound := article.findLeadClause(); isFound && stage == "" {
 		stage = description.readClauseStage(lead)
 	}
+	// Without a person, speculation is mostly comment on the window, and a signing can't be verified.
+	if article.subject == nil && (stage == StageConfirmed || stage == StageRumour && !title.hasLabel(labelBuyer)) {
+		return ""
+	}
 	return stage
 }
 
@@ -28,14 +36,14 @@ func (article *article) detectStage() Stage {
 func (article *article) findLeadClause() (span, bool) {
 	description := article.fields[fieldDescription]
 	lead := description.splitClauses()[0]
-	return lead, article.subject != nil && article.subject.isNamedIn(description, lead)
+	return lead, article.namesSubject(description, lead)
 }
 
 func (field *field) readClauseStage(clause span) Stage {
 	var stage Stage
 	for _, match := range field.matches {
 		if clause.contains(match.Target) && slices.Contains(stagesByPrecedence, Stage(match.Label)) &&
-			!field.isCoveredBy(labelNotStage, match.Target) {
+			!field.overlapsLabel(match, labelNotStage) {
 			stage = chooseStage(stage, field.applyHedges(match, clause))
 		}
 	}
@@ -88,9 +96,9 @@ func (field *field) findSentence(index int) span {
 	return sentence
 }
 
-func (field *field) isCoveredBy(label phrase.Label, index int) bool {
-	return slices.ContainsFunc(field.matches, func(match phrase.Match) bool {
-		return match.Label == label && span{match.Start, match.End}.contains(index)
+func (field *field) overlapsLabel(match phrase.Match, label phrase.Label) bool {
+	return slices.ContainsFunc(field.matches, func(other phrase.Match) bool {
+		return other.Label == label && other.Start < match.End && match.Start < other.End
 	})
 }
 

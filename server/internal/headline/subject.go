@@ -12,13 +12,14 @@ const (
 	listedPlayerPoints   = 2
 	repeatedPoints       = 1
 	laterClausePoints    = -2
-	speakerPoints        = -4
+	uncertainPoints      = -3
+	speakerPoints        = -3
 	bystanderPoints      = -8
-	minSubjectPoints     = 2
+	minSubjectPoints     = 4
 )
 
 // fieldPoints are the points for the field that first names a person.
-var fieldPoints = [fieldCount]int{fieldTitle: 5, fieldDescription: 2, fieldSlug: 2}
+var fieldPoints = [fieldCount]int{fieldTitle: 5, fieldDescription: 2, fieldSlug: 4}
 
 // maxPossibleSurnameCount bounds Analysis.PossibleSurnames.
 const maxPossibleSurnameCount = 4
@@ -62,8 +63,11 @@ func (article *article) scoreSubject(person *candidate) int {
 	if last.field != first.field {
 		points += repeatedPoints
 	}
-	if !first.field.splitClauses()[0].contains(first.index) {
+	if first.field.kind != fieldSlug && !first.field.splitClauses()[0].contains(first.index) {
 		points += laterClausePoints
+	}
+	if person.isUncertain() && !person.isAtNamedClub {
+		points += uncertainPoints
 	}
 	if first.hasLabel(labelSpeaker) {
 		points += speakerPoints
@@ -80,8 +84,7 @@ func (article *article) listPossibleSurnames() []string {
 	for _, person := range article.people {
 		surname := person.fullest.getLastWord()
 		isOrdinaryWord := person.fullest.field.isCaseless && article.vocabulary.commonWords[surname]
-		isStaff := person.hasKind(entityManager) || person.hasKind(entityCommentator)
-		if person.isUncertain() && !isOrdinaryWord && !isStaff && !person.hasLabel(labelBystander) {
+		if person.isUncertain() && !isOrdinaryWord && !person.isStaff() && !person.hasLabel(labelBystander) {
 			surnames = append(surnames, surname)
 		}
 	}
@@ -92,6 +95,14 @@ func (person *candidate) hasLabel(label phrase.Label) bool {
 	return slices.ContainsFunc(person.mentions, func(current *mention) bool { return current.hasLabel(label) })
 }
 
+func (person *candidate) isStaff() bool {
+	return person.hasKind(entityManager) || person.hasKind(entityCommentator)
+}
+
+func (person *candidate) isPartyToDeal() bool {
+	return !person.hasLabel(labelSpeaker) && !person.hasLabel(labelBystander)
+}
+
 func (person *candidate) isUncertain() bool {
 	return !slices.ContainsFunc(person.mentions, func(current *mention) bool { return !current.isUncertain })
 }
@@ -99,14 +110,18 @@ func (person *candidate) isUncertain() bool {
 // listSubjectClauses returns the clauses of field that are not solely about another person's deal.
 func (article *article) listSubjectClauses(field *field) []span {
 	return slices.DeleteFunc(field.splitClauses(), func(clause span) bool {
-		if article.subject != nil && article.subject.isNamedIn(field, clause) {
+		if article.namesSubject(field, clause) {
 			return false
 		}
 		return slices.ContainsFunc(article.people, func(person *candidate) bool {
 			return person.isNamedIn(field, clause) && article.canBeSubject(person) &&
-				(clause.start > 0 || !person.hasLabel(labelSpeaker) && !person.hasLabel(labelBystander))
+				(clause.start > 0 || person.isPartyToDeal())
 		})
 	})
+}
+
+func (article *article) namesSubject(field *field, clause span) bool {
+	return article.subject != nil && article.subject.isNamedIn(field, clause)
 }
 
 func (person *candidate) isNamedIn(field *field, clause span) bool {

@@ -16,7 +16,7 @@ const (
 	apostrophes     = "'’‘`´"
 	quotationMarks  = apostrophes + "\"“”„«»"
 	hyphens         = "-‐‑"
-	symbols         = "£€$%"
+	symbols         = "£€$%&/+"
 	sentenceEndings = ".!?:;|"
 	dashes          = hyphens + "–—…•"
 )
@@ -28,7 +28,7 @@ type Token struct {
 	// Original is the token as it was written.
 	Original      string
 	IsPunctuation bool
-	// IsSentenceStart is true where any word may have a capital: after a full stop, colon, dash or opening quote.
+	// IsSentenceStart is true where any word may have a capital: after a full stop, colon, dash, bracket or opening quote.
 	IsSentenceStart bool
 	// IsJoined is true when only a hyphen or an apostrophe separates the token from the previous one.
 	IsJoined bool
@@ -77,6 +77,8 @@ func Tokenize(text string) []Token {
 			isJoined = true
 		case strings.ContainsRune(quotationMarks, character):
 			isSentenceStart = isSentenceStart || isWordCharacter(next)
+		case character == '(' || character == ')':
+			isSentenceStart = true
 		case strings.ContainsRune(symbols, character):
 			tokens = append(tokens, Token{Text: text[offset : offset+size], Offset: offset})
 		case strings.ContainsRune(sentenceEndings+",", character):
