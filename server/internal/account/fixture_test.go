@@ -73,12 +73,13 @@ func requireAppError(t *testing.T, err error) *apperror.Error {
 	return appError
 }
 
-func countConcurrentSuccesses(callCount int, call func() error) int {
+// verifyConcurrently returns the number of attempts that succeeded.
+func (f fixture) verifyConcurrently(t *testing.T, code string, attemptCount int) int {
 	var successCount atomic.Int64
 	var group sync.WaitGroup
-	for range callCount {
+	for range attemptCount {
 		group.Go(func() {
-			if call() == nil {
+			if _, err := f.verifyCode(t, code); err == nil {
 				successCount.Add(1)
 			}
 		})
