@@ -1,0 +1,80 @@
+import { screen } from '@testing-library/react-native';
+import { createInMemoryApi } from '../../dev/inMemoryApi';
+import { HttpError } from '../../dev/inMemoryApi/router';
+import type { Profile } from '../../src/api';
+import { ProfileScreen } from '../../src/screens/profile/ProfileScreen';
+import { useSessionStore } from '../../src/store/sessionStore';
+import { renderScreen } from '../support/render';
+import { signIn } from '../support/signIn';
+import { fillField, pressButton } from './interactions';
+
+function renderSignedInProfile(profileOverrides: Partial<Profile> = {}) {
+  const api = createInMemoryApi();
+  signIn(api, profileOverrides);
+  return renderScreen(<ProfileScreen />, { api });
+}
+
+it('opens sign-in for a signed-out reader', async () => {
+  await renderScreen(<ProfileScreen />);
+
+  await pressButton('Sign in');
+
+  expect(await screen.findByRole('header', { name: 'Join the conversation' })).toBeOnTheScreen();
+});
+
+it('explains an expired session', async () => {
+  signIn(createInMemoryApi());
+  useSessionStore.getState().expireSession();
+
+  await renderScreen(<ProfileScreen />);
+
+  expect(await screen.findByRole('header', { name: "You're signed out" })).toBeOnTheScreen();
+});
+
+it('shows the month of joining', async () => {
+  await renderSignedInProfile({ createdAt: '2027-01-15T12:00:00Z' });
+
+  expect(await screen.findByText('Member since January 2027')).toBeOnTheScreen();
+});
+
+it('tells a suspended member', async () => {
+  await renderSignedInProfile({ isSuspended: true });
+
+  expect(await screen.findByText(/suspended your account/)).toBeOnTheScreen();
+});
+
+it('leads a member without a name to the name step', async () => {
+  await renderSignedInProfile({ displayName: undefined });
+
+  await pressButton('Choose a name');
+
+  expect(await screen.findByLabelText('Display name')).toHaveDisplayValue('');
+});
+
+it('shows the edited name', async () => {
+  await renderSignedInProfile();
+  await pressButton('Edit profile');
+
+  await fillField('Display name', 'clock_end');
+  await pressButton('Save');
+
+  expect(await screen.findByText('clock_end')).toBeOnTheScreen();
+});
+
+it("shows the server's reason for refusing a name", async () => {
+  const message = 'That name is taken';
+  const { api } = await renderSignedInProfile();
+  api.patch('/v1/me', () => {
+    throw new HttpError(400, {
+      code: 'validation_failed',
+      message,
+      fields: { displayName: message },
+    });
+  });
+  await pressButton('Edit profile');
+
+  await fillField('Display name', 'xg_tom');
+  await pressButton('Save');
+
+  expect(await screen.findByRole('alert', { name: message })).toBeOnTheScreen();
+});
