@@ -15,7 +15,7 @@ import { signIn } from '../support/signIn';
 const { arsenal } = sampleTopics;
 const { touchline } = sampleSources;
 const { setTopicState, setSourceBlocked, setCollapsedMode } = usePreferencesStore.getState();
-const { saveCluster, removeItem } = useSavedItemsStore.getState();
+const { saveCluster } = useSavedItemsStore.getState();
 const SERVER_TIME = '2027-01-15T12:00:00.000Z';
 
 let api: InMemoryApi;

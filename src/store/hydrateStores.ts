@@ -1,5 +1,6 @@
 import type { StateStorage } from 'zustand/middleware';
 import { useOnboardingStore } from './onboardingStore';
+import { useOpenedClustersStore } from './openedClustersStore';
 import { usePreferencesStore } from './preferencesStore';
 import { usePushStore } from './pushStore';
 import { useRecentSearchesStore } from './recentSearchesStore';
@@ -17,6 +18,7 @@ export async function hydrateStores(secureStorage: StateStorage): Promise<void> 
     hydrateSavedItemsStore(),
     hydrateSessionStore(secureStorage),
     useOnboardingStore.persist.rehydrate(),
+    useOpenedClustersStore.persist.rehydrate(),
     usePreferencesStore.persist.rehydrate(),
     usePushStore.persist.rehydrate(),
     useRecentSearchesStore.persist.rehydrate(),
