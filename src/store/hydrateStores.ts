@@ -1,4 +1,5 @@
 import type { StateStorage } from 'zustand/middleware';
+import { useDraftsStore } from './draftsStore';
 import { useOnboardingStore } from './onboardingStore';
 import { useOpenedClustersStore } from './openedClustersStore';
 import { usePreferencesStore } from './preferencesStore';
@@ -17,6 +18,7 @@ export async function hydrateStores(secureStorage: StateStorage): Promise<void> 
   await Promise.allSettled([
     hydrateSavedItemsStore(),
     hydrateSessionStore(secureStorage),
+    useDraftsStore.persist.rehydrate(),
     useOnboardingStore.persist.rehydrate(),
     useOpenedClustersStore.persist.rehydrate(),
     usePreferencesStore.persist.rehydrate(),
