@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import AtSign from 'lucide-react-native/icons/at-sign';
 import Settings from 'lucide-react-native/icons/settings';
+import { MemberActivityList } from '../../components/community/MemberActivityList';
 import { ProfileIdentity } from '../../components/profile/ProfileIdentity';
 import { SignedOutProfile } from '../../components/profile/SignedOutProfile';
 import { EmptyState, IconButton, LargeTitleHeader, Screen } from '../../components/ui';
@@ -24,7 +25,7 @@ export function ProfileScreen() {
         />
       );
     }
-    return <ProfileIdentity profile={profile} />;
+    return <MemberActivityList header={<ProfileIdentity profile={profile} />} />;
   }
 
   return (
