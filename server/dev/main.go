@@ -67,7 +67,7 @@ func runServer(ctx context.Context, flags flags, baseURL, databaseURL string) er
 		return server.Serve(ctx, app.Endpoint{Listener: listener, Handler: endpoints.buildHandler()})
 	})
 	group.Go(func() error {
-		if err := createSampleData(ctx, server); err != nil {
+		if err := createSampleData(ctx, server, flags); err != nil {
 			return err
 		}
 		endpoints.hasSampleData.Store(true)

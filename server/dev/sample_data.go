@@ -4,14 +4,28 @@ import (
 	"context"
 	"time"
 
+	"swoop/dev/publishers"
 	"swoop/dev/sampleaccounts"
+	"swoop/dev/samplecommunity"
 	"swoop/internal/app"
 )
 
 // createSampleData is idempotent, so a restart duplicates nothing.
-func createSampleData(ctx context.Context, server *app.App) error {
+func createSampleData(ctx context.Context, server *app.App, flags flags) error {
+	db := server.DB.WithContext(ctx)
+	if !flags.pollsRealPublishers {
+		if err := publishers.ShiftStoredArticles(db, time.Now()); err != nil {
+			return err
+		}
+	}
 	if err := server.Scheduler.RunJob(ctx, "poll"); err != nil {
 		return err
 	}
-	return sampleaccounts.CreateAccounts(server.DB.WithContext(ctx), time.Now())
+	if err := sampleaccounts.CreateAccounts(db, time.Now()); err != nil {
+		return err
+	}
+	if err := samplecommunity.CreateContent(ctx, db, time.Now()); err != nil {
+		return err
+	}
+	return server.Scheduler.RunJob(ctx, "rescore")
 }

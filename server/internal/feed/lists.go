@@ -67,7 +67,7 @@ func (s *Service) ListNewestClusters(ctx context.Context, filter Filter, request
 		query = query.Where("topic_ids @> ?", pq.StringArray{filter.TopicID})
 	}
 	if filter.Stage != "" {
-		query = query.Where("stage = ?", filter.Stage).Where(isFirstClusterOfDeal, windowStart)
+		query = query.Where("stage = ?", filter.Stage).Where(representsDeal, windowStart)
 	}
 	if strings.TrimSpace(filter.SearchText) != "" {
 		query = query.Where("search_vector @@ ?::tsquery", buildPrefixQuery(filter.SearchText))
@@ -78,13 +78,15 @@ func (s *Service) ListNewestClusters(ctx context.Context, filter Filter, request
 	return s.loadPage(ctx, query, request, func(row Cluster) any { return timeKey{row.LastUpdated, row.ID} })
 }
 
-// A deal that is reported again after its cluster has closed starts a second cluster.
-const isFirstClusterOfDeal = `NOT EXISTS (
-	SELECT FROM clusters AS earlier
-	WHERE earlier.person_key = clusters.person_key AND earlier.stage = clusters.stage
-	  AND (earlier.buyer_topic_id = clusters.buyer_topic_id) IS NOT FALSE
-	  AND (earlier.first_seen, earlier.id) < (clusters.first_seen, clusters.id)
-	  AND earlier.last_updated >= ? AND earlier.source_ids <> '{}')`
+// A deal that is reported again after its cluster has closed starts a second cluster. The earliest
+// one represents the deal, except that a cluster with a buying club beats one without.
+const representsDeal = `NOT EXISTS (
+	SELECT FROM clusters AS other
+	WHERE other.person_key = clusters.person_key AND other.stage = clusters.stage
+	  AND other.last_updated >= ? AND other.source_ids <> '{}'
+	  AND CASE WHEN other.buyer_topic_id IS DISTINCT FROM clusters.buyer_topic_id
+	           THEN clusters.buyer_topic_id IS NULL
+	           ELSE (other.first_seen, other.id) < (clusters.first_seen, clusters.id) END)`
 
 // buildPrefixQuery returns a tsquery that requires every word of searchText as a prefix.
 // Words hold only letters and digits, so they cannot carry tsquery operators.

@@ -3,7 +3,6 @@ package httpapi
 import (
 	"context"
 
-	"swoop/api"
 	"swoop/internal/account"
 	"swoop/internal/accountsync"
 	"swoop/internal/billing"
@@ -34,5 +33,4 @@ type Services struct {
 // server implements api.StrictServerInterface, with one file of methods per resource.
 type server struct {
 	Services
-	api.StrictServerInterface
 }
