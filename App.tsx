@@ -2,6 +2,8 @@ import type { QueryClient } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { AppEffects } from './src/app/AppEffects';
 import { AppProviders } from './src/app/AppProviders';
+import { DeviceIntegrations } from './src/app/DeviceIntegrations';
+import { BadgeCelebration } from './src/components/badges/BadgeCelebration';
 import { RootNavigator } from './src/navigation/RootNavigator';
 import type { Services } from './src/services/Services';
 
@@ -29,7 +31,9 @@ export function App({ services, queryClient, initialization }: AppProps) {
       onNavigationReady={services.splash.hide}
     >
       <RootNavigator />
+      <DeviceIntegrations />
       <AppEffects />
+      <BadgeCelebration />
     </AppProviders>
   );
 }

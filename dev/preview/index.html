@@ -29,6 +29,7 @@
       * {
         scrollbar-width: none;
       }
+      [aria-modal] *,
       input,
       textarea {
         outline: none;

@@ -4,11 +4,13 @@ import {
 } from '@react-navigation/bottom-tabs';
 import Bookmark from 'lucide-react-native/icons/bookmark';
 import CircleUserRound from 'lucide-react-native/icons/circle-user-round';
+import MessagesSquare from 'lucide-react-native/icons/messages-square';
 import Newspaper from 'lucide-react-native/icons/newspaper';
 import Shield from 'lucide-react-native/icons/shield';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon, type IconComponent } from '../components/ui';
+import { CommunityScreen } from '../screens/community/CommunityScreen';
 import { FeedScreen } from '../screens/feed/FeedScreen';
 import { ProfileScreen } from '../screens/profile/ProfileScreen';
 import { ReadLaterScreen } from '../screens/readLater/ReadLaterScreen';
@@ -54,6 +56,11 @@ export function TabNavigator() {
         name="Topics"
         component={TopicsScreen}
         options={buildTabOptions('Topics', Shield)}
+      />
+      <Tab.Screen
+        name="Community"
+        component={CommunityScreen}
+        options={buildTabOptions('Community', MessagesSquare)}
       />
       <Tab.Screen
         name="ReadLater"

@@ -1,10 +1,10 @@
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import { useEffect, useMemo, useState } from 'react';
-import { ScrollView } from 'react-native';
 import { isClientError } from '../../api';
 import { ClusterHeaderActions } from '../../components/clusterDetail/ClusterHeaderActions';
 import { ClusterLoadState } from '../../components/clusterDetail/ClusterLoadState';
 import { ClusterOverview } from '../../components/clusterDetail/ClusterOverview';
+import { ClusterDiscussion } from '../../components/comments/ClusterDiscussion';
 import {
   EmptyState,
   OfflineBanner,
@@ -67,13 +67,16 @@ export function ClusterDetailScreen({ navigation, route }: RootScreenProps<'Clus
         trailing={<ClusterHeaderActions visibleCluster={visibleCluster} />}
       />
       {hasRefreshError && <RefreshErrorNotice onRetry={refreshCluster} />}
-      <ScrollView
+      <ClusterDiscussion
+        // A link to another story reuses this screen; the key resets its scroll position and draft.
+        key={visibleCluster.cluster.id}
+        cluster={visibleCluster.cluster}
+        header={<ClusterOverview visibleCluster={visibleCluster} />}
+        onRefresh={refreshCluster}
         onScroll={event =>
           setIsHeadlineHidden(event.nativeEvent.contentOffset.y > HEADLINE_END_OFFSET)
         }
-      >
-        <ClusterOverview visibleCluster={visibleCluster} />
-      </ScrollView>
+      />
     </Screen>
   );
 }
