@@ -60,6 +60,7 @@ func runServer(ctx context.Context, flags flags, baseURL, databaseURL string) er
 	if err != nil {
 		return err
 	}
+	defer server.Close()
 	endpoints := &devEndpoints{server: server, standIns: standIns}
 
 	group, ctx := errgroup.WithContext(ctx)
@@ -78,5 +79,5 @@ func runServer(ctx context.Context, flags flags, baseURL, databaseURL string) er
 		}
 		return nil
 	})
-	return errors.Join(group.Wait(), server.Close())
+	return group.Wait()
 }

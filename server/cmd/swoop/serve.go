@@ -2,7 +2,6 @@ package main
 
 import (
 	"context"
-	"errors"
 	"fmt"
 	"net"
 
@@ -35,7 +34,8 @@ func runServer(ctx context.Context) error {
 	if err != nil {
 		return err
 	}
-	return errors.Join(serveAndRunJobs(ctx, server, settings), server.Close())
+	defer server.Close()
+	return serveAndRunJobs(ctx, server, settings)
 }
 
 func serveAndRunJobs(ctx context.Context, server *app.App, settings config.Config) error {

@@ -50,11 +50,14 @@ func New(ctx context.Context, settings config.Config, dependencies Dependencies)
 }
 
 // Close closes the WebSockets and the database connections.
-func (a *App) Close() error {
+func (a *App) Close() {
 	a.Hub.Close()
 	a.stopListener()
 	a.listening.Wait()
-	return database.Close(a.DB)
+	// A connection that PostgreSQL has already dropped reports an error here.
+	if err := database.Close(a.DB); err != nil {
+		a.logger.Warn("close database", "error", err)
+	}
 }
 
 // PrepareDatabase applies the pending migrations and loads content. It is idempotent.
