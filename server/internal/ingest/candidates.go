@@ -60,7 +60,7 @@ func removeStoredCandidates(tx *gorm.DB, candidates []*candidate) ([]*candidate,
 	return slices.DeleteFunc(candidates, func(candidate *candidate) bool { return isStored[candidate.urlHash] }), nil
 }
 
-// selectTransferCandidates sets each analysis and returns the transfer news, one candidate per URL.
+// selectTransferCandidates sets each analysis and returns the possible transfer news, one candidate per URL.
 // A URL that a general source feed's filter rejects can still pass in a transfer-only source feed.
 func selectTransferCandidates(analyzer *headline.Analyzer, candidates []*candidate) []*candidate {
 	var selected []*candidate
@@ -73,7 +73,7 @@ func selectTransferCandidates(analyzer *headline.Analyzer, candidates []*candida
 			Language:           candidate.sourceFeed.Language,
 			IsFromTransferFeed: candidate.sourceFeed.IsTransferOnly,
 		})
-		if candidate.analysis.IsTransfer && !isSelected[candidate.urlHash] {
+		if candidate.analysis.IsCandidate() && !isSelected[candidate.urlHash] {
 			isSelected[candidate.urlHash] = true
 			selected = append(selected, candidate)
 		}

@@ -26,13 +26,18 @@ func storeArticles(ctx context.Context, db *gorm.DB, candidates []*candidate) er
 		if err != nil {
 			return false, err
 		}
-		transferCandidates := selectTransferCandidates(analyzer, newCandidates)
-		for _, periodCandidates := range splitByPeriod(transferCandidates, cluster.FeedWindow) {
-			if err := insertArticles(tx, periodCandidates); err != nil {
+		storedCount := 0
+		for _, periodCandidates := range splitByPeriod(selectTransferCandidates(analyzer, newCandidates), cluster.FeedWindow) {
+			rows, err := assignClusters(tx, periodCandidates)
+			if err != nil {
 				return false, err
 			}
+			if err := insertArticles(tx, rows); err != nil {
+				return false, err
+			}
+			storedCount += len(rows)
 		}
-		return len(transferCandidates) > 0, nil
+		return storedCount > 0, nil
 	})
 }
 
@@ -57,29 +62,42 @@ func splitByPeriod(candidates []*candidate, maxDuration time.Duration) [][]*cand
 	return groups
 }
 
-func insertArticles(tx *gorm.DB, candidates []*candidate) error {
+// assignClusters returns a row per candidate, except for a follow-up without an earlier report of its deal.
+func assignClusters(tx *gorm.DB, candidates []*candidate) ([]articleRow, error) {
 	clusterIndex, err := loadClusterIndex(tx, candidates[0].PublishedAt, candidates[len(candidates)-1].PublishedAt)
 	if err != nil {
-		return fmt.Errorf("load open clusters: %w", err)
+		return nil, fmt.Errorf("load open clusters: %w", err)
 	}
 	// One query reserves a cluster id per candidate. A candidate that joins a cluster discards its own.
-	var clusterIDs []int64
-	if err := tx.Raw("SELECT nextval('clusters_id_seq') FROM generate_series(1, ?)", len(candidates)).Scan(&clusterIDs).Error; err != nil {
-		return fmt.Errorf("reserve %d cluster ids: %w", len(candidates), err)
+	var reservedIDs []int64
+	if err := tx.Raw("SELECT nextval('clusters_id_seq') FROM generate_series(1, ?)", len(candidates)).Scan(&reservedIDs).Error; err != nil {
+		return nil, fmt.Errorf("reserve %d cluster ids: %w", len(candidates), err)
 	}
-	rows := make([]articleRow, len(candidates))
+	rows := make([]articleRow, 0, len(candidates))
 	for index, candidate := range candidates {
 		article := cluster.Article{SourceID: candidate.sourceFeed.SourceID, PublishedAt: candidate.PublishedAt, Analysis: candidate.analysis}
 		match := clusterIndex.Match(article)
+		if !match.Analysis.IsTransfer {
+			continue
+		}
+		clusterID := reservedIDs[index]
 		if match.IsFound {
-			clusterIDs[index] = match.ClusterID
+			clusterID = match.ClusterID
 		}
 		article.Analysis = match.Analysis
-		clusterIndex.Add(clusterIDs[index], article)
-		rows[index] = newArticleRow(candidate, clusterIDs[index], match.Analysis)
+		clusterIndex.Add(clusterID, article)
+		rows = append(rows, newArticleRow(candidate, clusterID, match.Analysis))
 	}
+	return rows, nil
+}
+
+func insertArticles(tx *gorm.DB, rows []articleRow) error {
 	if err := tx.Create(&rows).Error; err != nil {
 		return fmt.Errorf("insert %d articles: %w", len(rows), err)
+	}
+	clusterIDs := make([]int64, len(rows))
+	for index, row := range rows {
+		clusterIDs[index] = row.ClusterID
 	}
 	return refreshClusters(tx, clusterIDs)
 }

@@ -114,6 +114,19 @@ func TestPollDropsOtherSportsAndMatchReports(t *testing.T) {
 	assert.Empty(t, f.listArticles())
 }
 
+func TestPollStoresFollowUpOnlyAfterReportOfItsDeal(t *testing.T) {
+	f := newFixture(t)
+	followUp := f.buildItem("Why Arsenal love Tiago Varela", 0)
+	f.alpha.serveItems(followUp)
+	f.runPoll()
+	require.Empty(t, f.listArticles())
+	f.alpha.serveItems(followUp, f.buildItem(varelaTalksTitle, time.Hour))
+
+	f.runPoll()
+
+	assert.Equal(t, 2, f.getOnlyCluster().ArticleCount)
+}
+
 func TestPollSkipsItemOlderThanHistoryWindow(t *testing.T) {
 	f := newFixture(t)
 	f.alpha.serveItems(f.buildItem(varelaTalksTitle, feed.HistoryWindow+time.Hour))
