@@ -88,7 +88,7 @@ export function useFeed({ segment, topicIds, isActive, isScrolledRef }: FeedOpti
   const refreshAutomatically = useEffectEvent(async (minAgeMs: number) => {
     const state = queryClient.getQueryState(listKey);
     const isDue = state && (state.isInvalidated || Date.now() - state.dataUpdatedAt >= minAgeMs);
-    if (list.data && isDue && onlineManager.isOnline() && focusManager.isFocused()) {
+    if (!list.isPending && isDue && onlineManager.isOnline() && focusManager.isFocused()) {
       setIsAutoRefreshing(true);
       await refreshFeed();
       setIsAutoRefreshing(false);
