@@ -16,6 +16,6 @@ module.exports = {
   setupFilesAfterEnv: ['<rootDir>/__tests__/support/resetState.js'],
   transform: { '\\.mjs$': 'babel-jest' },
   transformIgnorePatterns: [
-    'node_modules/(?!(@?react-native[^/]*|@react-navigation|@shopify/flash-list|lucide-react-native)/)',
+    'node_modules/(?!(@?react-native[^/]*|@notifee|@react-navigation|@shopify/flash-list|lucide-react-native)/)',
   ],
 };
