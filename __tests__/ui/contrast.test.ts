@@ -37,6 +37,10 @@ describe('selectLegibleColor', () => {
     expect(selectLegibleColor('#010e80', '#000000')).toBe(colors.textStrong);
   });
 
+  it('prefers white to black on red', () => {
+    expect(selectLegibleColor('#fb090b', '#000000')).toBe(colors.textStrong);
+  });
+
   it('returns black when both colours are light', () => {
     expect(selectLegibleColor('#6cabdd', '#ffffff')).toBe(colors.onPrimary);
   });

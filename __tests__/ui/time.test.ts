@@ -13,7 +13,8 @@ describe('formatRelativeTime', () => {
     ['2027-01-19T12:00:00', '1d'],
     ['2027-01-13T12:00:01', '6d'],
     ['2027-01-13T12:00:00', '13 Jan'],
-    ['2026-12-19T12:00:00', '19 Dec 2026'],
+    ['2026-12-19T12:00:00', '19 Dec'],
+    ['2026-07-01T12:00:00', '1 Jul 2026'],
   ])('formats %s as "%s"', (time, expected) => {
     expect(formatRelativeTime(time, NOW)).toBe(expected);
   });

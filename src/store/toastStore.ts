@@ -5,11 +5,12 @@ interface ToastAction {
   onPress: () => void;
 }
 
-interface ToastState {
-  toast: { message: string; action?: ToastAction } | null;
+export interface Toast {
+  message: string;
+  action?: ToastAction;
 }
 
-export const useToastStore = create<ToastState>(() => ({ toast: null }));
+export const useToastStore = create<{ toast: Toast | null }>(() => ({ toast: null }));
 
 /** Replaces the current toast. */
 export function showToast(message: string, action?: ToastAction): void {

@@ -17,10 +17,18 @@ export function computeContrastRatio(firstColor: string, secondColor: string): n
   return (Math.max(...luminances) + 0.05) / (Math.min(...luminances) + 0.05);
 }
 
-/** Returns `preferredColor` if it is legible on `backgroundColor`, otherwise white or black. */
+function isLegibleOn(backgroundColor: string, color: string): boolean {
+  return computeContrastRatio(backgroundColor, color) >= MIN_ARTWORK_CONTRAST_RATIO;
+}
+
+/**
+ * Returns `preferredColor` if it is legible on `backgroundColor`, otherwise white or black.
+ * White precedes a darker `preferredColor`, which reads poorly on a saturated background.
+ */
 export function selectLegibleColor(backgroundColor: string, preferredColor: string): string {
-  const legibleColor = [preferredColor, colors.textStrong].find(
-    color => computeContrastRatio(backgroundColor, color) >= MIN_ARTWORK_CONTRAST_RATIO,
-  );
-  return legibleColor ?? colors.onPrimary;
+  const isDarker = computeLuminance(preferredColor) < computeLuminance(backgroundColor);
+  const candidates = isDarker
+    ? [colors.textStrong, preferredColor]
+    : [preferredColor, colors.textStrong];
+  return candidates.find(color => isLegibleOn(backgroundColor, color)) ?? colors.onPrimary;
 }

@@ -1,7 +1,7 @@
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
+import { differenceInMonths } from 'date-fns/differenceInMonths';
 import { format } from 'date-fns/format';
-import { isSameYear } from 'date-fns/isSameYear';
 
 type Timestamp = string | number | Date;
 
@@ -9,6 +9,7 @@ const MINUTES_PER_HOUR = 60;
 const MINUTES_PER_DAY = 24 * MINUTES_PER_HOUR;
 const DAYS_PER_WEEK = 7;
 const MINUTES_PER_WEEK = DAYS_PER_WEEK * MINUTES_PER_DAY;
+const MONTHS_WITHOUT_YEAR = 6;
 
 /** Returns "now", "12m", "3h" or "2d", and the date from seven days on. */
 export function formatRelativeTime(time: Timestamp, now: Timestamp = Date.now()): string {
@@ -51,5 +52,5 @@ export function formatRelativeDay(time: Timestamp, now: Timestamp = Date.now()):
 }
 
 function formatShortDate(time: Timestamp, now: Timestamp): string {
-  return format(time, isSameYear(time, now) ? 'd MMM' : 'd MMM yyyy');
+  return format(time, differenceInMonths(now, time) < MONTHS_WITHOUT_YEAR ? 'd MMM' : 'd MMM yyyy');
 }

@@ -13,13 +13,12 @@ export const ClubShield = memo(({ topic, size }: { topic: Topic; size: number })
   const hasCode = size >= MIN_SIZE_WITH_CODE && kit.code !== '';
   return (
     <Svg aria-hidden width={size} height={size} viewBox="0 0 40 40">
-      {/* The stroke keeps a black shield visible on the black canvas. */}
       <Path
         d={SHIELD_PATHS.outline}
         fill={kit.primary}
-        stroke={colors.textStrong}
-        strokeOpacity={0.2}
-        strokeWidth={0.8}
+        stroke={kit.accent}
+        strokeOpacity={0.7}
+        strokeWidth={1.2}
       />
       {!hasCode && <Path d={SHIELD_PATHS.band} fill={kit.secondary} />}
       <Path d={SHIELD_PATHS.rightHalf} fill={colors.background} opacity={0.13} />

@@ -8,7 +8,7 @@ import { SHIELD_PATHS, SHIRT_PATHS } from './paths';
 
 const MAX_NAME_FONT_SIZE = 20;
 /** Font size times character count that fits between the sleeves. */
-const NAME_WIDTH_LIMIT = 150;
+const NAME_WIDTH_LIMIT = 136;
 
 interface ShirtProps {
   kit: Kit;

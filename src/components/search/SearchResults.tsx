@@ -1,11 +1,12 @@
 import { StyleSheet } from 'react-native';
+import { describeError } from '../../api';
 import { useClusterList } from '../../hooks/useClusterList';
 import { useTopicList } from '../../hooks/useTopicList';
 import { spacing } from '../../styles';
 import { ClusterList } from '../feed/ClusterList';
 import { TopicListPlaceholder } from '../topics/TopicListPlaceholder';
 import { TopicRow, TopicRowsSkeleton } from '../topics/TopicRow';
-import { AppText, SectionHeader } from '../ui';
+import { AppText, ErrorState, SectionHeader } from '../ui';
 
 /** Keeps the first story above the keyboard. */
 const MAX_TOPIC_COUNT = 3;
@@ -18,6 +19,10 @@ export function SearchResults({ searchText }: { searchText: string }) {
   const hasClusters = Boolean(clustersQuery.data?.length);
   const refetchResults = () => Promise.all([topicsQuery.refetch(), clustersQuery.refetch()]);
 
+  if (clustersQuery.isLoadingError) {
+    const { message } = describeError(clustersQuery.error);
+    return <ErrorState title="Couldn't search" message={message} onRetry={refetchResults} />;
+  }
   return (
     <ClusterList
       key={searchText}

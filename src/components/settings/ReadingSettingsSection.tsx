@@ -2,13 +2,14 @@ import { useNavigation } from '@react-navigation/native';
 import Ban from 'lucide-react-native/icons/ban';
 import Languages from 'lucide-react-native/icons/languages';
 import Rows from 'lucide-react-native/icons/rows-3';
+import { useBlockCount } from '../../hooks/useBlockCount';
 import { usePreferencesStore } from '../../store/preferencesStore';
 import { Panel, PanelRow, SwitchRow } from '../ui';
 
 export function ReadingSettingsSection() {
   const navigation = useNavigation();
   const preferences = usePreferencesStore();
-  const blockCount = preferences.blockedSources.length + preferences.blockedTopics.length;
+  const blockCount = useBlockCount();
 
   return (
     <Panel title="Reading">

@@ -26,7 +26,7 @@ export function TopicAvatar({ topic, size }: { topic: Topic; size: number }) {
 }
 
 export function getTopicColor(topic: Topic): string {
-  return topic.kind === 'league' ? getMonogramColor(topic.id) : getKit(topic).primary;
+  return topic.kind === 'league' ? getMonogramColor(topic.id) : getKit(topic).accent;
 }
 
 const styles = StyleSheet.create({

@@ -27,9 +27,10 @@ export function ScreenHeader({
   trailing,
 }: ScreenHeaderProps) {
   const navigation = useNavigation();
+  const sideStyle = [styles.side, trailing !== undefined && styles.wideSide];
   return (
     <View style={styles.header}>
-      <View style={styles.side}>
+      <View style={sideStyle}>
         <IconButton
           {...LEADING_BUTTONS[leading]}
           iconSize={26}
@@ -47,7 +48,7 @@ export function ScreenHeader({
           {title}
         </AppText>
       ) : null}
-      <View style={[styles.side, styles.trailing]}>{trailing}</View>
+      <View style={[sideStyle, styles.trailing]}>{trailing}</View>
     </View>
   );
 }
@@ -59,8 +60,9 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     paddingHorizontal: spacing.xs,
   },
-  // Equal sides centre the title; the minimum width fits two icon buttons.
-  side: { flex: 1, minWidth: sizes.touchTarget * 2, flexDirection: 'row', alignItems: 'center' },
+  // Equal sides centre the title; a wide side fits two icon buttons.
+  side: { flex: 1, minWidth: sizes.touchTarget, flexDirection: 'row', alignItems: 'center' },
+  wideSide: { minWidth: sizes.touchTarget * 2 },
   trailing: { justifyContent: 'flex-end' },
   title: { flexShrink: 1 },
 });

@@ -51,7 +51,7 @@ export function WelcomeScreen({ navigation }: RootScreenProps<'Welcome'>) {
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: colors.background },
   content: { flexGrow: 1 },
-  artwork: { flexGrow: 4, minHeight: 240 },
+  artwork: { flexGrow: 6, minHeight: 240 },
   introduction: {
     flexGrow: 1,
     alignItems: 'center',

@@ -1,6 +1,7 @@
 import Ban from 'lucide-react-native/icons/ban';
 import { ScrollView, StyleSheet } from 'react-native';
 import { Monogram } from '../../components/artwork';
+import { BlockedMembersSection } from '../../components/community/BlockedMembersSection';
 import { TopicAvatar } from '../../components/topics/TopicAvatar';
 import {
   AppText,
@@ -11,6 +12,7 @@ import {
   Screen,
   ScreenHeader,
 } from '../../components/ui';
+import { useBlockCount } from '../../hooks/useBlockCount';
 import type { RootScreenProps } from '../../navigation/types';
 import { unblockSourceWithUndo, unblockTopicWithUndo } from '../../store/blockActions';
 import { usePreferencesStore } from '../../store/preferencesStore';
@@ -23,6 +25,7 @@ const BLOCK_HINT = 'Press and hold a story to block its source or a topic.';
 export function BlockedScreen({ navigation }: RootScreenProps<'Blocked'>) {
   const blockedSources = usePreferencesStore(state => state.blockedSources);
   const blockedTopics = usePreferencesStore(state => state.blockedTopics);
+  const blockCount = useBlockCount();
 
   return (
     <Screen>
@@ -58,14 +61,15 @@ export function BlockedScreen({ navigation }: RootScreenProps<'Blocked'>) {
             ))}
           </Panel>
         )}
-        {blockedSources.length + blockedTopics.length > 0 ? (
+        <BlockedMembersSection />
+        {blockCount > 0 ? (
           <AppText variant="caption" color="textMuted" style={styles.footnote}>
             Blocks always win over follows. {BLOCK_HINT}
           </AppText>
         ) : (
           <EmptyState
             icon={Ban}
-            title="No blocked sources or topics"
+            title="Nothing is blocked"
             hint={BLOCK_HINT}
             action={{
               label: 'Browse topics',

@@ -102,5 +102,5 @@ export function FeedbackScreen({ navigation }: RootScreenProps<'Feedback'>) {
 
 const styles = StyleSheet.create({
   // A fixed height keeps the error message in view below long text.
-  input: { flex: 1, height: 168 },
+  input: { height: 168 },
 });
