@@ -2,7 +2,6 @@ package cluster
 
 import (
 	"cmp"
-	"slices"
 	"strings"
 
 	"swoop/internal/headline"
@@ -15,7 +14,10 @@ const minTitleSimilarity = 0.5
 // so adding the stored articles restores it. It is not safe for concurrent use.
 type Index struct {
 	clustersByID map[int64]*state
+	// byTitleWord has every title. A title about a person can only match the far fewer titles
+	// of the clusters in bySurname, and those in byTeaserWord, whose clusters had no person.
 	byTitleWord  postingLists
+	byTeaserWord postingLists
 	// bySurname has one posting per cluster.
 	bySurname postingLists
 	// byDeal has a posting for each of listReportKeys of the articles that are not follow-ups.
@@ -43,6 +45,7 @@ func NewIndex() *Index {
 	return &Index{
 		clustersByID:  map[int64]*state{},
 		byTitleWord:   postingLists{},
+		byTeaserWord:  postingLists{},
 		bySurname:     postingLists{},
 		byDeal:        postingLists{},
 		indexedTitles: map[clusterTitle]bool{},
@@ -70,8 +73,12 @@ func (index *Index) Add(clusterID int64, article Article) {
 	// Syndicated copies repeat a title, and one posting per cluster is enough.
 	if title := (clusterTitle{clusterID, strings.Join(added.titleWords, " ")}); !index.indexedTitles[title] {
 		index.indexedTitles[title] = true
+		cluster.titles = append(cluster.titles, added)
 		for _, word := range added.titleWords {
 			index.byTitleWord.insertPosting(word, added)
+			if cluster.person.IsZero() {
+				index.byTeaserWord.insertPosting(word, added)
+			}
 		}
 	}
 }
@@ -116,15 +123,17 @@ func (index *Index) matchByTitle(article Article) *state {
 	return best
 }
 
-// findTitleCandidates returns the posting lists of the title's rarest words. A similar title shares at least
-// half of the words, so it must appear in any selection of more than half of the lists.
+// findTitleCandidates returns lists that together hold every title that matchByTitle may accept.
 func (index *Index) findTitleCandidates(article Article) [][]*posting {
-	lists := make([][]*posting, len(article.Analysis.TitleWords))
-	for position, word := range article.Analysis.TitleWords {
-		lists[position] = index.byTitleWord.findPostings(word, article.PublishedAt)
+	analysis := article.Analysis
+	if analysis.Person.IsZero() {
+		return index.byTitleWord.findRarestLists(analysis.TitleWords, article.PublishedAt)
 	}
-	slices.SortFunc(lists, func(left, right []*posting) int { return len(left) - len(right) })
-	return lists[:min(len(lists), len(lists)/2+1)]
+	lists := index.byTeaserWord.findRarestLists(analysis.TitleWords, article.PublishedAt)
+	for _, candidate := range index.bySurname.findPostings(analysis.Person.Surname, article.PublishedAt) {
+		lists = append(lists, candidate.cluster.titles)
+	}
+	return lists
 }
 
 // matchByDeal returns the largest cluster about the same person that has no different buyer, or nil.

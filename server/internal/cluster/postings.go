@@ -32,6 +32,17 @@ func (lists postingLists) findPostingsBetween(key string, start, end time.Time) 
 	return list[countUntil(list, start.Unix()-1):countUntil(list, end.Unix())]
 }
 
+// findRarestLists returns the postings of the rarest of words. A similar title shares at least half of words,
+// so it must appear in any selection of more than half of the lists.
+func (lists postingLists) findRarestLists(words []string, instant time.Time) [][]*posting {
+	found := make([][]*posting, len(words))
+	for index, word := range words {
+		found[index] = lists.findPostings(word, instant)
+	}
+	slices.SortFunc(found, func(left, right []*posting) int { return len(left) - len(right) })
+	return found[:min(len(found), len(found)/2+1)]
+}
+
 // countUntil returns the number of postings published at or before unixSeconds.
 func countUntil(list []*posting, unixSeconds int64) int {
 	return sort.Search(len(list), func(index int) bool { return list[index].publishedAt > unixSeconds })

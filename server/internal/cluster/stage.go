@@ -44,7 +44,7 @@ func deriveStage(articles []Article) (stage headline.Stage, articleID int64) {
 }
 
 // isCredible reports whether a second source gives the stage of articles[index], or fewer than two other sources
-// have since reported a lower stage. Rumours contradict nothing, because publishers repeat them late.
+// have since reported a lower stage. Rumours and agreements contradict nothing, because publishers repeat them late.
 func isCredible(articles []Article, index int) bool {
 	report := articles[index]
 	isCorroborated := slices.ContainsFunc(articles, func(other Article) bool {
@@ -55,8 +55,8 @@ func isCredible(articles []Article, index int) bool {
 	}
 	var contradictingSourceIDs []string
 	for _, later := range articles[index+1:] {
-		rank := stageRanks[later.Analysis.Stage]
-		if later.SourceID != report.SourceID && stageRanks[headline.StageRumour] < rank && rank < stageRanks[report.Analysis.Stage] {
+		isUnfinished := later.Analysis.Stage == headline.StageNegotiating || later.Analysis.Stage == headline.StageCancelled
+		if later.SourceID != report.SourceID && isUnfinished && stageRanks[later.Analysis.Stage] < stageRanks[report.Analysis.Stage] {
 			contradictingSourceIDs = appendDistinct(contradictingSourceIDs, later.SourceID)
 		}
 	}

@@ -45,6 +45,8 @@ type state struct {
 	buyers           tally[string]
 	clubs            tally[headline.Club]
 	leagues          tally[string]
+	// titles are the distinct titles. Only Index fills them.
+	titles []*posting
 }
 
 func (cluster *state) addArticle(article Article) {

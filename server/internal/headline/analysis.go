@@ -37,7 +37,7 @@ type Analysis struct {
 	LeagueIDs []string `json:"leagueIds,omitempty"`
 	// IsBuyerExplicit is true when wording such as "joins" or "bid for" identifies the buying club.
 	IsBuyerExplicit bool `json:"isBuyerExplicit,omitempty"`
-	// BuyerIDs holds the explicit buyer, or else every club that may be the buyer, likeliest first.
+	// BuyerIDs holds the explicit buyers, or else every club that may be the buyer, likeliest first.
 	// Like SellerIDs, it may name clubs outside the catalogue, which Clubs omits.
 	BuyerIDs  []string `json:"buyerIds,omitempty"`
 	SellerIDs []string `json:"sellerIds,omitempty"`

@@ -12,6 +12,9 @@ import (
 // maxFieldBytes bounds the work per article. Stored titles and excerpts are far shorter.
 const maxFieldBytes = 1000
 
+// minSlugHyphenCount tells a slug from a section such as "rugby-league".
+const minSlugHyphenCount = 2
+
 type fieldKind int
 
 const (
@@ -74,6 +77,9 @@ func splitURLPath(rawURL string) (slug, sections string) {
 	slug = slices.MaxFunc(segments, func(left, right string) int {
 		return strings.Count(left, "-") - strings.Count(right, "-")
 	})
+	if strings.Count(slug, "-") < minSlugHyphenCount {
+		slug = ""
+	}
 	segments = slices.DeleteFunc(segments, func(segment string) bool { return segment == slug })
 	return strings.ReplaceAll(slug, "-", " "), strings.Join(segments, " | ")
 }

@@ -10,7 +10,7 @@ const (
 	// minTransferPoints is the evidence at which an article is transfer news.
 	minTransferPoints = 4
 	// transferSectionPoints apply when the feed or a section of the URL is about transfers.
-	transferSectionPoints = 4
+	transferSectionPoints = 5
 	// dealPartiesPoints apply when the article has a subject and names a club.
 	dealPartiesPoints = 1
 	// noFootballPoints apply when the article names no known club, league or person.

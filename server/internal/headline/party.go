@@ -36,6 +36,16 @@ func (club *party) getFirstFieldKind() fieldKind {
 	return club.mentions[0].field.kind
 }
 
+// isListedAfter reports whether only a comma or a word such as "and" separates the club from previous.
+func (club *party) isListedAfter(previous *party, vocabulary *vocabulary) bool {
+	current, preceding := club.mentions[0], previous.mentions[0]
+	if current.field != preceding.field || current.index != preceding.index+2 {
+		return false
+	}
+	separator := current.field.tokens[current.index-1]
+	return !separator.IsWord() || vocabulary.stopwords[separator.Text]
+}
+
 // groupParties returns the clubs that are named in connection with the subject, in reading order.
 func (article *article) groupParties() []*party {
 	var parties []*party
@@ -90,8 +100,8 @@ func (article *article) scoreParty(club *party) int {
 	return points
 }
 
-// chooseBuyerIDs returns the club that the wording marks as the buyer. Without one it returns every club
-// that may be the buyer from the first field that has any.
+// chooseBuyerIDs returns the first club that the wording marks as the buyer, with any that are listed beside it.
+// Without one it returns every club that may be the buyer from the first field that has any.
 func (article *article) chooseBuyerIDs(parties []*party) (buyerIDs []string, isExplicit bool) {
 	candidates := slices.DeleteFunc(slices.Clone(parties), func(club *party) bool {
 		return club.points < 0 || club.mentions[0].hasLabel(labelThirdClub)
@@ -102,10 +112,14 @@ func (article *article) chooseBuyerIDs(parties []*party) (buyerIDs []string, isE
 	if len(candidates) > 0 && article.isAboutRenewal() {
 		return []string{candidates[0].club.ID}, true
 	}
+	var previous *party
 	for _, club := range candidates {
-		if club.points >= buyerPatternPoints {
-			return []string{club.club.ID}, true
+		if club.points >= buyerPatternPoints && (previous == nil || club.isListedAfter(previous, article.vocabulary)) {
+			buyerIDs, previous = append(buyerIDs, club.club.ID), club
 		}
+	}
+	if len(buyerIDs) > 0 {
+		return buyerIDs, true
 	}
 	return listClubIDs(candidates, func(club *party) bool { return club.getFirstFieldKind() == candidates[0].getFirstFieldKind() }), false
 }

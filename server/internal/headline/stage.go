@@ -42,8 +42,8 @@ func (article *article) findLeadClause() (span, bool) {
 func (field *field) readClauseStage(clause span) Stage {
 	var stage Stage
 	for _, match := range field.matches {
-		if clause.contains(match.Target) && slices.Contains(stagesByPrecedence, Stage(match.Label)) &&
-			!field.overlapsLabel(match, labelNotStage) {
+		isFalseConfirmation := Stage(match.Label) == StageConfirmed && field.overlapsLabel(match, labelNotConfirmed)
+		if clause.contains(match.Target) && slices.Contains(stagesByPrecedence, Stage(match.Label)) && !isFalseConfirmation {
 			stage = chooseStage(stage, field.applyHedges(match, clause))
 		}
 	}

@@ -46,14 +46,14 @@ const (
 	labelSpeculation  phrase.Label = "speculation"
 	labelNearly       phrase.Label = "nearly"
 	labelImminent     phrase.Label = "imminent"
-	labelNotStage     phrase.Label = "not_stage"
+	labelNotConfirmed phrase.Label = "not_confirmed"
 	labelNotFee       phrase.Label = "not_fee"
 )
 
 var patternLabels = []phrase.Label{
 	labelTransfer, labelTransferHint, labelOtherNews, labelExcluded, labelRoundup, labelManagerJob, labelRenewal,
 	labelSubject, labelBystander, labelSpeaker, labelClubName, labelBuyer, labelBuyerHint, labelSeller, labelThirdClub,
-	labelClauseBreak, labelNegation, labelSpeculation, labelNearly, labelImminent, labelNotStage, labelNotFee,
+	labelClauseBreak, labelNegation, labelSpeculation, labelNearly, labelImminent, labelNotConfirmed, labelNotFee,
 	phrase.Label(StageRumour), phrase.Label(StageNegotiating), phrase.Label(StageAgreed),
 	phrase.Label(StageConfirmed), phrase.Label(StageCancelled),
 }
