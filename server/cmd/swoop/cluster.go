@@ -6,8 +6,10 @@ import (
 	"fmt"
 	"io"
 	"os"
+	"runtime"
 	"slices"
 	"strconv"
+	"sync"
 
 	"github.com/spf13/cobra"
 
@@ -67,14 +69,31 @@ func clusterFile(path string, output io.Writer) error {
 	return buffered.Flush()
 }
 
+// analyzeRecords returns one analysis per record, computed on every CPU.
+func analyzeRecords(analyzer *headline.Analyzer, records []articleRecord) []headline.Analysis {
+	analyses := make([]headline.Analysis, len(records))
+	workerCount := runtime.GOMAXPROCS(0)
+	var workers sync.WaitGroup
+	for workerIndex := range workerCount {
+		workers.Go(func() {
+			for position := workerIndex; position < len(records); position += workerCount {
+				record := records[position]
+				analyses[position] = analyzer.Analyze(headline.Input{
+					Title: record.Title, Description: record.Description, URL: record.URL, Language: record.Language,
+				})
+			}
+		})
+	}
+	workers.Wait()
+	return analyses
+}
+
 // clusterRecords returns one prediction per record, in the order of records.
 func clusterRecords(analyzer *headline.Analyzer, records []articleRecord) []predictionRecord {
 	predictions := make([]predictionRecord, len(records))
 	var articles []*cluster.Article
-	for position, record := range records {
-		analysis := analyzer.Analyze(headline.Input{
-			Title: record.Title, Description: record.Description, URL: record.URL, Language: record.Language,
-		})
+	for position, analysis := range analyzeRecords(analyzer, records) {
+		record := records[position]
 		predictions[position] = predictionRecord{ID: record.ID, TopicIDs: []string{}}
 		if analysis.IsCandidate() {
 			articles = append(articles, &cluster.Article{

@@ -23,8 +23,10 @@ const (
 
 // element is one space-separated part of a pattern.
 type element struct {
-	kind       elementKind
-	words      []string
+	kind  elementKind
+	words []string
+	// wordIDs are the ids that Set gave to words.
+	wordIDs    []int
 	prefixes   []string
 	suffixes   []string
 	isOptional bool
@@ -32,6 +34,13 @@ type element struct {
 }
 
 type pattern []element
+
+// internedToken lets the matcher compare integers instead of strings. wordID is 0 for a word in no pattern.
+type internedToken struct {
+	text          string
+	wordID        int
+	isPunctuation bool
+}
 
 // parsePattern compiles the syntax that Set.Add documents.
 func parsePattern(source string) (pattern, error) {
@@ -87,18 +96,18 @@ func (elements pattern) findFirstWord() *element {
 	return &elements[0]
 }
 
-func (current *element) matchesToken(tokens []Token, index int) bool {
+func (current *element) matchesToken(tokens []internedToken, index int) bool {
 	if index >= len(tokens) {
 		return false
 	}
-	text := tokens[index].Text
-	return slices.Contains(current.words, text) ||
+	text := tokens[index].text
+	return slices.Contains(current.wordIDs, tokens[index].wordID) ||
 		slices.ContainsFunc(current.prefixes, func(prefix string) bool { return strings.HasPrefix(text, prefix) }) ||
 		slices.ContainsFunc(current.suffixes, func(suffix string) bool { return strings.HasSuffix(text, suffix) })
 }
 
 // matchAt reports whether the elements match tokens from index on, and then sets the End and Target of match.
-func (elements pattern) matchAt(tokens []Token, index int, match *Match) bool {
+func (elements pattern) matchAt(tokens []internedToken, index int, match *Match) bool {
 	if len(elements) == 0 {
 		match.End = index
 		return true
@@ -106,9 +115,9 @@ func (elements pattern) matchAt(tokens []Token, index int, match *Match) bool {
 	current, rest := &elements[0], elements[1:]
 	switch current.kind {
 	case elementStart:
-		return (index == 0 || tokens[index-1].IsPunctuation) && rest.matchAt(tokens, index, match)
+		return (index == 0 || tokens[index-1].isPunctuation) && rest.matchAt(tokens, index, match)
 	case elementEnd:
-		return (index == len(tokens) || tokens[index].IsPunctuation) && rest.matchAt(tokens, index, match)
+		return (index == len(tokens) || tokens[index].isPunctuation) && rest.matchAt(tokens, index, match)
 	case elementExclusion:
 		return !current.matchesToken(tokens, index) && rest.matchAt(tokens, index, match)
 	case elementGap:
@@ -123,12 +132,12 @@ func (elements pattern) matchAt(tokens []Token, index int, match *Match) bool {
 	return current.isOptional && rest.matchAt(tokens, index, match)
 }
 
-func (elements pattern) matchAfterGap(tokens []Token, start int, match *Match) bool {
+func (elements pattern) matchAfterGap(tokens []internedToken, start int, match *Match) bool {
 	for index := start; index <= start+maxGapLength; index++ {
 		if elements.matchAt(tokens, index, match) {
 			return true
 		}
-		if index == len(tokens) || tokens[index].IsPunctuation {
+		if index == len(tokens) || tokens[index].isPunctuation {
 			break
 		}
 	}

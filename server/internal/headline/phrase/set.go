@@ -26,7 +26,7 @@ type Set struct {
 	entriesByWord   map[string][]entry
 	entriesByPrefix map[string][]entry
 	entriesBySuffix map[string][]entry
-	words           map[string]bool
+	wordIDs         map[string]int
 }
 
 // NewSet returns an empty Set.
@@ -35,7 +35,7 @@ func NewSet() *Set {
 		entriesByWord:   map[string][]entry{},
 		entriesByPrefix: map[string][]entry{},
 		entriesBySuffix: map[string][]entry{},
-		words:           map[string]bool{},
+		wordIDs:         map[string]int{},
 	}
 }
 
@@ -64,9 +64,12 @@ func (set *Set) Add(label Label, source string) error {
 		key := suffix[len(suffix)-affixKeyLength:]
 		set.entriesBySuffix[key] = append(set.entriesBySuffix[key], added)
 	}
-	for _, element := range parsed {
-		for _, word := range element.words {
-			set.words[word] = true
+	for index := range parsed {
+		for _, word := range parsed[index].words {
+			if set.wordIDs[word] == 0 {
+				set.wordIDs[word] = len(set.wordIDs) + 1
+			}
+			parsed[index].wordIDs = append(parsed[index].wordIDs, set.wordIDs[word])
 		}
 	}
 	return nil
@@ -74,12 +77,16 @@ func (set *Set) Add(label Label, source string) error {
 
 // FindMatches returns every match in tokens, ordered by Start. Matches may overlap or repeat.
 func (set *Set) FindMatches(tokens []Token) []Match {
+	interned := make([]internedToken, len(tokens))
+	for index, token := range tokens {
+		interned[index] = internedToken{text: token.Text, wordID: set.wordIDs[token.Text], isPunctuation: token.IsPunctuation}
+	}
 	var matches []Match
 	for index := range tokens {
 		for _, entries := range set.findEntries(tokens[index].Text) {
 			for _, candidate := range entries {
 				match := Match{Label: candidate.label, Start: index, Target: index}
-				if candidate.pattern.matchAt(tokens, index, &match) {
+				if candidate.pattern.matchAt(interned, index, &match) {
 					matches = append(matches, match)
 				}
 			}
@@ -90,10 +97,10 @@ func (set *Set) FindMatches(tokens []Token) []Match {
 
 // HasWord reports whether a pattern contains word, or starts with a wildcard that matches it.
 func (set *Set) HasWord(word string) bool {
-	if set.words[word] {
+	if set.wordIDs[word] != 0 {
 		return true
 	}
-	tokens := []Token{{Text: word}}
+	tokens := []internedToken{{text: word}}
 	startsWithWord := func(candidate entry) bool { return candidate.pattern.findFirstWord().matchesToken(tokens, 0) }
 	for _, entries := range set.findEntries(word) {
 		if slices.ContainsFunc(entries, startsWithWord) {
