@@ -15,6 +15,8 @@ import (
 // minYear rejects the zero dates (0001, 1970) that publishing systems write for "unknown".
 const minYear = 1995
 
+const maxDateBytes = 200
+
 // monthNames holds, per month, the folded names in English, Spanish, Italian, German, French,
 // Portuguese and Dutch, and the abbreviations that are not a prefix of a name.
 var monthNames = [12][]string{
@@ -54,6 +56,9 @@ type dateParser struct {
 
 // parseDate returns the instant that value denotes, in UTC and in whole seconds.
 func (parser dateParser) parseDate(value string) (time.Time, error) {
+	if len(value) > maxDateBytes {
+		return time.Time{}, fmt.Errorf("date exceeds %d bytes", maxDateBytes)
+	}
 	text := strings.ReplaceAll(textfold.Fold(strings.TrimSpace(value)), "−", "-")
 	if text == "" {
 		return time.Time{}, errors.New("date is missing")
@@ -66,12 +71,12 @@ func (parser dateParser) parseDate(value string) (time.Time, error) {
 	dateText, clock, zoneText := cutClock(text)
 	location, remainder, ok := parser.cutTimeZone(zoneText)
 	if !ok {
-		return time.Time{}, fmt.Errorf("date %.100q has an unknown time zone; set the source's time zone", value)
+		return time.Time{}, fmt.Errorf("date %q has an unknown time zone; set the source's time zone", value)
 	}
 	year, month, day := parser.findCalendarDate(dateText + " " + remainder)
 	instant, err := time.ParseInLocation(time.DateTime, fmt.Sprintf("%04d-%02d-%02d %s", year, month, day, clock), location)
 	if err != nil || year < minYear {
-		return time.Time{}, fmt.Errorf("date %.100q is unreadable", value)
+		return time.Time{}, fmt.Errorf("date %q is unreadable", value)
 	}
 	return instant.UTC(), nil
 }

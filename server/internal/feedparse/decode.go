@@ -10,6 +10,10 @@ import (
 	"github.com/mmcdole/gofeed"
 )
 
+// maxStartTagCount bounds memory and nesting: gofeed recurses once per nested element, and a stack
+// overflow terminates the process.
+const maxStartTagCount = 150_000
+
 // Limits of decodeItemsSeparately, which parses the markup around the items once per item.
 const (
 	maxSeparateItemCount = 1000
@@ -29,6 +33,9 @@ func decodeFeed(body []byte) (feed *gofeed.Feed, warnings []error, err error) {
 		return nil, nil, errors.New("document is empty")
 	}
 	body = controlReferencePattern.ReplaceAll(body, nil)
+	if bytes.Count(body, []byte("<"))-bytes.Count(body, []byte("</")) > maxStartTagCount {
+		return nil, nil, fmt.Errorf("document has more than %d elements", maxStartTagCount)
+	}
 	feed, err = decodeDocument(body)
 	if err == nil {
 		return feed, nil, nil
@@ -56,8 +63,8 @@ func decodeDocument(body []byte) (*gofeed.Feed, error) {
 // decodeItemsSeparately parses each item of body as its own document, because an XML syntax error
 // in one item ends the parsing of all. The feed is nil when no item is well-formed.
 func decodeItemsSeparately(body []byte) (feed *gofeed.Feed, warnings []error) {
-	spans := itemElementPattern.FindAllIndex(body, maxSeparateItemCount)
-	if len(spans) == 0 {
+	spans := itemElementPattern.FindAllIndex(body, maxSeparateItemCount+1)
+	if len(spans) == 0 || len(spans) > maxSeparateItemCount {
 		return nil, nil
 	}
 	prefix, suffix := body[:spans[0][0]], body[spans[len(spans)-1][1]:]

@@ -93,10 +93,11 @@ func TestParseSkipsOnlyTheInvalidItem(t *testing.T) {
 func TestParseRejectsDocumentThatIsNotAFeed(t *testing.T) {
 	completeFeed := buildRSS(otherItem, titleElement+linkElement)
 	for name, testCase := range map[string]struct{ body, expected string }{
-		"empty":      {" \n", "document is empty"},
-		"HTML":       {"<!doctype html><html><body>Maintenance</body></html>", "not RSS"},
-		"JSON error": {`{"error": "quota"}`, "not RSS"},
-		"truncated":  {completeFeed[:len(completeFeed)-40], "malformed"},
+		"empty":         {" \n", "document is empty"},
+		"HTML":          {"<!doctype html><html><body>Maintenance</body></html>", "not RSS"},
+		"JSON error":    {`{"error": "quota"}`, "not RSS"},
+		"deeply nested": {buildRSS(strings.Repeat("<media:group>", maxStartTagCount)), "more than 150000 elements"},
+		"truncated":     {completeFeed[:len(completeFeed)-40], "malformed"},
 	} {
 		t.Run(name, func(t *testing.T) {
 			_, err := Parse([]byte(testCase.body), testOptions)
@@ -110,6 +111,7 @@ func TestParseUsesFetchTimeForUnusableDate(t *testing.T) {
 	for name, dateElement := range map[string]string{
 		"missing":    "",
 		"unreadable": "<pubDate>yesterday</pubDate>",
+		"oversized":  "<pubDate>2027-01-14" + strings.Repeat(" a", maxDateBytes) + "</pubDate>",
 		"future":     "<pubDate>Sat, 16 Jan 2027 09:30:00 GMT</pubDate>",
 	} {
 		t.Run(name, func(t *testing.T) {
