@@ -29,12 +29,12 @@ export class AppDriver {
 
   /** Launches the app past the first-run screens. */
   async open(path = '/'): Promise<void> {
-    await this.page.addInitScript(() =>
-      localStorage.setItem(
-        'onboarding',
-        JSON.stringify({ state: { isCompleted: true }, version: 1 }),
-      ),
-    );
+    await this.page.addInitScript(() => {
+      // The script also runs in the in-app browser's frame, which has no storage.
+      if (window === window.top) {
+        localStorage.setItem('onboarding', '{"state":{"isCompleted":true},"version":1}');
+      }
+    });
     await this.launch(path);
   }
 
@@ -56,6 +56,13 @@ export class AppDriver {
       );
     }
     await context.setOffline(isOffline);
+    // Otherwise this DevTools session resets navigator.onLine at the next page load.
+    await this.devTools.send('Network.overrideNetworkState', {
+      offline: isOffline,
+      latency: 0,
+      downloadThroughput: -1,
+      uploadThroughput: -1,
+    });
   }
 
   /** Returns the cluster card whose accessible name contains `text`. */
