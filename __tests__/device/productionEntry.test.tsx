@@ -11,6 +11,7 @@ import appConfig from '../../app.json';
 import { buildCluster } from '../../dev/inMemoryApi/builders';
 import { navigationRef } from '../../src/navigation/navigationRef';
 import NativeWidget from '../../src/specs/NativeWidget';
+import { useOnboardingStore } from '../../src/store/onboardingStore';
 import '../support/render';
 
 jest.mock('@react-native-clipboard/clipboard', () => ({ setString: jest.fn() }));
@@ -46,6 +47,10 @@ beforeAll(async () => {
   jest.mocked(Linking.getInitialURL).mockResolvedValue(null);
   jest.mocked(notifee.getInitialNotification).mockResolvedValue(null);
   require('../../index');
+});
+
+beforeEach(() => {
+  useOnboardingStore.getState().completeOnboarding();
 });
 
 afterAll(() => {
