@@ -1,14 +1,15 @@
-import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
-import { createInMemoryApi, type InMemoryApi } from '../../dev/inMemoryApi';
+import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import { Linking } from 'react-native';
+import { createInMemoryApi } from '../../dev/inMemoryApi';
 import { SAMPLE_CODE, SAMPLE_PASSWORD } from '../../dev/inMemoryApi/accountRoutes';
 import { HttpError } from '../../dev/inMemoryApi/router';
 import { Button } from '../../src/components/ui';
 import { useRequireSignIn } from '../../src/hooks/useRequireSignIn';
 import { useSessionStore } from '../../src/store/sessionStore';
-import { useCodeRequestStore, useSignInFlowStore } from '../../src/store/signInStore';
-import { renderApp, renderScreen } from '../support/render';
+import { useSignInFlowStore } from '../../src/store/signInStore';
+import { renderScreen } from '../support/render';
 import { signIn } from '../support/signIn';
-import { fillField, pressButton } from './interactions';
+import { fillField, listRequestBodies, pressButton } from './interactions';
 
 const EMAIL = 'nia@example.com';
 const VERIFY_PATH = '/v1/auth/verify-code';
@@ -36,10 +37,6 @@ async function selectPasswordMethod() {
   await fireEventAsync.press(screen.getByRole('tab', { name: 'Password' }));
 }
 
-function listRequestBodies(api: InMemoryApi, path: string) {
-  return api.requests.filter(request => request.path === path).map(request => request.body);
-}
-
 describe('an action that needs an account', () => {
   it('runs at once for a member', async () => {
     const api = createInMemoryApi();
@@ -61,6 +58,17 @@ describe('an action that needs an account', () => {
     await requestLink();
 
     await fillField('6-digit code', ' 123 456 ');
+
+    await waitFor(() => expect(onVote).toHaveBeenCalledTimes(1));
+  });
+
+  it('resumes after sign-in with a link that arrives while the app is open', async () => {
+    const { onVote } = await pressVote();
+    await requestLink();
+    await screen.findByLabelText('6-digit code');
+    const [, openLink] = jest.mocked(Linking.addEventListener).mock.lastCall!;
+
+    await act(async () => openLink({ url: `swoop://sign-in?email=${EMAIL}&code=${SAMPLE_CODE}` }));
 
     await waitFor(() => expect(onVote).toHaveBeenCalledTimes(1));
   });
@@ -229,57 +237,5 @@ describe('a new password', () => {
     await pressButton('Send me a code');
 
     expect(await screen.findByRole('alert', { name: message })).toBeOnTheScreen();
-  });
-});
-
-describe('a sign-in link that starts the app', () => {
-  const email = 'nia+swoop@example.com';
-  const url = `swoop://sign-in?email=${encodeURIComponent(email)}&code=${SAMPLE_CODE}`;
-  const { setCodeRequest } = useCodeRequestStore.getState();
-
-  it('signs in the address that the device asked for', async () => {
-    setCodeRequest({ email, setsPassword: false });
-
-    await renderApp({ url });
-
-    expect(await screen.findByRole('header', { name: 'Choose your name' })).toBeOnTheScreen();
-  });
-
-  it('is refused for another address', async () => {
-    setCodeRequest({ email: 'tom@example.com', setsPassword: false });
-
-    const { api } = await renderApp({ url });
-
-    await screen.findByRole('alert', { name: 'That link is for another e-mail address' });
-    expect(listRequestBodies(api, VERIFY_PATH)).toEqual([]);
-  });
-
-  it('is refused on a device that asked for none', async () => {
-    const { api } = await renderApp({ url });
-
-    await screen.findByRole('header', { name: "This link won't work here" });
-    expect(listRequestBodies(api, VERIFY_PATH)).toEqual([]);
-  });
-
-  it('asks again for the new password, which is never stored', async () => {
-    setCodeRequest({ email, setsPassword: true });
-    const { api } = await renderApp({ url });
-
-    await fillField('New password', 'correct horse');
-    await pressButton('Continue');
-
-    await screen.findByRole('header', { name: 'Choose your name' });
-    expect(listRequestBodies(api, VERIFY_PATH)).toEqual([
-      { email, code: SAMPLE_CODE, newPassword: 'correct horse' },
-    ]);
-  });
-
-  it('leaves a member on the tabs', async () => {
-    const api = createInMemoryApi();
-    signIn(api);
-
-    await renderApp({ api, url });
-
-    expect(await screen.findByLabelText('Feed')).toBeOnTheScreen();
   });
 });

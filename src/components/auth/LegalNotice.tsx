@@ -1,32 +1,33 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
-import { sizes, spacing } from '../../styles';
-import { AppText, Touchable } from '../ui';
+import { spacing } from '../../styles';
+import type { LegalDocumentName } from '../settings/legalDocuments';
+import { AppText } from '../ui';
 
-/** The whole notice is one touch target: the Legal screen has a tab for each document. */
 export function LegalNotice() {
+  return (
+    <AppText variant="caption" color="textMuted" align="center" style={styles.notice}>
+      By continuing you accept the <LegalLink document="rules" label="community rules" /> and{' '}
+      <LegalLink document="privacy" label="privacy notice" />.
+    </AppText>
+  );
+}
+
+function LegalLink({ document, label }: { document: LegalDocumentName; label: string }) {
   const navigation = useNavigation();
   return (
-    <Touchable
+    <AppText
       accessibilityRole="link"
-      onPress={() => navigation.navigate('Legal', { document: 'rules' })}
-      style={styles.notice}
+      variant="caption"
+      weight="medium"
+      color="link"
+      onPress={() => navigation.navigate('Legal', { document })}
     >
-      <AppText variant="caption" color="textMuted" align="center">
-        {'By continuing you accept the '}
-        <AppText variant="caption" color="link">
-          community rules
-        </AppText>
-        {' and '}
-        <AppText variant="caption" color="link">
-          privacy notice
-        </AppText>
-        .
-      </AppText>
-    </Touchable>
+      {label}
+    </AppText>
   );
 }
 
 const styles = StyleSheet.create({
-  notice: { minHeight: sizes.touchTarget, justifyContent: 'center', paddingHorizontal: spacing.md },
+  notice: { paddingHorizontal: spacing.md, paddingTop: spacing.xs },
 });

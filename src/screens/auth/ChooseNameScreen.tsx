@@ -3,6 +3,7 @@ import AtSign from 'lucide-react-native/icons/at-sign';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import Handshake from 'lucide-react-native/icons/handshake';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import { StyleSheet, View } from 'react-native';
 import { AuthHeading } from '../../components/auth/AuthHeading';
 import { DISPLAY_NAME_FIELD_PROPS } from '../../components/auth/fieldProps';
 import { FormError } from '../../components/auth/FormError';
@@ -15,6 +16,7 @@ import {
   ScreenHeader,
 } from '../../components/ui';
 import { useDisplayNameForm } from '../../hooks/useDisplayNameForm';
+import { spacing } from '../../styles';
 
 export function ChooseNameScreen() {
   const navigation = useNavigation();
@@ -34,23 +36,29 @@ export function ChooseNameScreen() {
         hint="You can change it later"
       />
       <FormError message={form.formState.errors.root?.message} />
-      <Panel title="Community rules">
-        <PanelRow
-          icon={Handshake}
-          label="Keep it about football"
-          description="No abuse, hate or threats"
-        />
-        <PanelRow
-          icon={ShieldCheck}
-          label="Be yourself"
-          description="No spam, scams or impersonation"
-        />
-        <PanelRow
-          icon={BookOpen}
-          label="Read the full rules"
-          onPress={() => navigation.navigate('Legal', { document: 'rules' })}
-        />
-      </Panel>
+      <View style={styles.rules}>
+        <Panel title="Community rules">
+          <PanelRow
+            icon={Handshake}
+            label="Keep it about football"
+            description="No abuse, hate or threats"
+          />
+          <PanelRow
+            icon={ShieldCheck}
+            label="Be yourself"
+            description="No spam, scams or impersonation"
+          />
+          <PanelRow
+            icon={BookOpen}
+            label="Read the full rules"
+            onPress={() => navigation.navigate('Legal', { document: 'rules' })}
+          />
+        </Panel>
+      </View>
     </FormScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  rules: { marginTop: spacing.gap },
+});

@@ -20,7 +20,7 @@ export function ProfileScreen() {
         <EmptyState
           icon={AtSign}
           title="Nearly there"
-          hint="Choose a display name to post, comment and vote."
+          hint="Choose a name to post, comment and vote."
           action={{ label: 'Choose a name', onPress: () => navigation.navigate('SignIn') }}
         />
       );
