@@ -1,6 +1,6 @@
 import { expect, test } from './support/fixtures';
 import { createIdentity, createMember, openSignedIn } from './support/members';
-import { followTopic, openSettings } from './support/reader';
+import { openSettings } from './support/reader';
 import {
   chooseDisplayName,
   enterMailedCode,
@@ -99,7 +99,6 @@ test("refuses another member's name in any case", async ({ app, page, server }) 
 test('refuses the password of a deleted account', async ({ app, page, server }) => {
   const member = await createMember(server);
   await openSignedIn(app, member);
-  await followTopic(app, 'Arsenal');
   await openSettings(app);
 
   await app.pressButton('Delete account');

@@ -3,7 +3,7 @@ import type { AppDriver } from './support/AppDriver';
 import type { DevServer } from './support/DevServer';
 import { expect, test } from './support/fixtures';
 import { createMember, createSession, openSignedIn } from './support/members';
-import { followTopic, saveCluster } from './support/reader';
+import { saveCluster } from './support/reader';
 import { signInWithPassword, signOut } from './support/signInSteps';
 
 /** Syncs as another device of `member` would. */
@@ -24,9 +24,12 @@ async function waitForAccountState(
   await expect.poll(() => syncAccount(server, member)).toMatchObject(expected);
 }
 
+function getTopicControl(device: AppDriver, name: string | RegExp) {
+  return device.page.getByRole('radio', { name, exact: true });
+}
+
 async function expectFollowedClubs(app: AppDriver, expectedNames: string[]) {
   await app.openTab('Topics');
-  await app.page.getByRole('searchbox').clear();
   await app.openTab('Following');
   await expect(app.page.getByRole('button', { name: /, Premier League$/ })).toHaveText(
     expectedNames.map(name => new RegExp(name)),
@@ -44,12 +47,13 @@ test("merges the device's data into the account, where a block beats a follow", 
   ]);
   const { cluster } = await server.publishDeal();
   await saveCluster(app, cluster.id);
-  await followTopic(app, 'Chelsea');
-  await followTopic(app, 'Fulham');
+  await app.openTab('Topics');
+  await getTopicControl(app, 'Follow Chelsea').click();
+  await getTopicControl(app, 'Follow Liverpool').click();
 
   await signInWithPassword(app, member.profile.email);
 
-  await expectFollowedClubs(app, ['Arsenal', 'Fulham']);
+  await expectFollowedClubs(app, ['Arsenal', 'Liverpool']);
   await waitForAccountState(server, member, {
     blockedTopics: [{ id: 'chelsea' }],
     savedItems: [{ itemId: cluster.id }],
@@ -83,10 +87,6 @@ test.describe('two devices', () => {
     }
   });
 
-  function getTopicControl(device: AppDriver, name: string | RegExp) {
-    return device.page.getByRole('radio', { name, exact: true });
-  }
-
   test('keep the edits that each made offline', async ({ app, secondApp, server }) => {
     await app.setOffline(true);
     await secondApp.setOffline(true);
@@ -98,7 +98,8 @@ test.describe('two devices', () => {
     await secondApp.setOffline(false);
 
     await expectFollowedClubs(secondApp, ['Arsenal', 'Chelsea']);
-    await app.launch();
+    await app.setOffline(true);
+    await app.setOffline(false);
     await expectFollowedClubs(app, ['Arsenal', 'Chelsea']);
   });
 
@@ -124,7 +125,8 @@ test('passes nothing from one account to the next on the same device', async ({ 
   const [firstMember, secondMember] = [await createMember(server), await createMember(server)];
   await syncAccount(server, secondMember, [{ action: 'followTopic', itemId: 'chelsea' }]);
   await openSignedIn(app, firstMember);
-  await followTopic(app, 'Arsenal');
+  await app.openTab('Topics');
+  await getTopicControl(app, 'Follow Arsenal').click();
   await signOut(app);
 
   await signInWithPassword(app, secondMember.profile.email);

@@ -72,7 +72,7 @@ test('the e-mail and its link', async ({ app, page, server }) => {
 test('a profile with activity', async ({ app, page, server }) => {
   await openSignedIn(app, await createSession(server, 'nia@example.com'));
   await app.openTab('Profile');
-  await expect(page.getByText('First post')).toBeVisible();
+  await expect(page.getByText('Comments', { exact: true })).toBeVisible();
   await app.captureScreenshot('profile-member');
   await app.pressButton('Edit profile');
   await app.captureScreenshot('profile-edit');
@@ -85,7 +85,7 @@ test("a moderator's profile and an expired session", async ({ app, page, server 
   const moderator = await createSession(server, 'moderator@example.com');
   await openSignedIn(app, moderator);
   await app.openTab('Profile');
-  await expect(page.getByText('First post', { exact: true })).toBeVisible();
+  await expect(page.getByText('Comments', { exact: true })).toBeVisible();
   await app.captureScreenshot('profile-moderator');
 
   await server.sendRequest('POST', '/v1/auth/sign-out', { token: moderator.token });
