@@ -30,6 +30,8 @@ export default defineConfig({
     hasTouch: true,
     locale: 'en-GB',
     colorScheme: 'dark',
+    // A page that was launched offline needs this permission to reach the API on loopback.
+    permissions: ['local-network-access'],
     screenshot: 'only-on-failure',
     launchOptions: { executablePath: findChromiumPath() },
   },

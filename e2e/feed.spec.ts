@@ -117,6 +117,16 @@ test(
   },
 );
 
+test('the feed loads when the connection returns', async ({ app, page }) => {
+  await app.setOffline(true);
+  await app.launch();
+  await expect(page.getByText('connect to load news')).toBeVisible();
+
+  await app.setOffline(false);
+
+  await expect(page.getByTestId('cluster-card').first()).toBeVisible();
+});
+
 test("a deal's card goes from Rumour to Done deal", async ({ app, server }) => {
   const playerName = createPlayerName();
   const sources = await server.listSources();
