@@ -2,7 +2,6 @@ package ingest
 
 import (
 	"context"
-	"encoding/json"
 	"fmt"
 	"sort"
 	"time"
@@ -27,7 +26,7 @@ func storeArticles(ctx context.Context, db *gorm.DB, candidates []*candidate) er
 			return false, err
 		}
 		storedCount := 0
-		for _, periodCandidates := range splitByPeriod(selectTransferCandidates(analyzer, newCandidates), cluster.FeedWindow) {
+		for _, periodCandidates := range splitByPeriod(selectTransferCandidates(analyzer, newCandidates), cluster.MaxIdleTime) {
 			rows, err := assignClusters(tx, periodCandidates)
 			if err != nil {
 				return false, err
@@ -100,32 +99,4 @@ func insertArticles(tx *gorm.DB, rows []articleRow) error {
 		clusterIDs[index] = row.ClusterID
 	}
 	return refreshClusters(tx, clusterIDs)
-}
-
-// loadClusterIndex returns an index of the clusters that can accept an article published between start and end.
-func loadClusterIndex(tx *gorm.DB, start, end time.Time) (*cluster.Index, error) {
-	rows, err := tx.Raw(`
-		SELECT cluster_id, articles.id, source_id, published_at, analysis
-		FROM articles JOIN clusters ON clusters.id = cluster_id
-		WHERE last_updated >= ? AND first_seen <= ?
-		ORDER BY articles.id`, start.Add(-cluster.MaxIdleTime), end.Add(cluster.MaxIdleTime)).Rows()
-	if err != nil {
-		return nil, err
-	}
-	defer rows.Close()
-
-	clusterIndex := cluster.NewIndex()
-	for rows.Next() {
-		var clusterID int64
-		var article cluster.Article
-		var analysisJSON []byte
-		if err := rows.Scan(&clusterID, &article.ID, &article.SourceID, &article.PublishedAt, &analysisJSON); err != nil {
-			return nil, err
-		}
-		if err := json.Unmarshal(analysisJSON, &article.Analysis); err != nil {
-			return nil, fmt.Errorf("decode analysis of article %d: %w", article.ID, err)
-		}
-		clusterIndex.Add(clusterID, article)
-	}
-	return clusterIndex, rows.Err()
 }

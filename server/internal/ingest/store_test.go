@@ -78,7 +78,7 @@ func TestPollJoinsStoredClusterWithin72Hours(t *testing.T) {
 func TestPollMergesArticlesAcrossPeriodBoundary(t *testing.T) {
 	f := newFixture(t)
 	f.alpha.serveItems(
-		f.buildItem(ferranteTitle, cluster.FeedWindow+2*time.Hour),
+		f.buildItem(ferranteTitle, cluster.MaxIdleTime+2*time.Hour),
 		f.buildItem(varelaTalksTitle, 3*time.Hour),
 		f.buildItem(varelaAgreedTitle, time.Hour),
 	)
