@@ -53,7 +53,8 @@ func drawStadium(club catalog.Topic) (image.Image, error) {
 
 // computeRoofCurve returns the vertical offset of the roof, which rises towards both sides.
 func computeRoofCurve(x float64) float64 {
-	return 30 - 200*math.Pow(x/imageWidth-0.5, 2)
+	offset := x/imageWidth - 0.5
+	return 30 - 200*offset*offset
 }
 
 func drawCrowd(canvas *image.RGBA, palette []color.RGBA, random *rand.Rand) {
@@ -92,7 +93,7 @@ func drawPitch(canvas *image.RGBA, halfwayX float64) {
 func drawFloodlight(canvas *image.RGBA, x, y float64) {
 	const columnCount, rowCount, lampSpacing = 5, 2, 13
 	paintDisc(canvas, x, y, 300, floodlightColor, func(distance float64) float64 {
-		return 0.25*math.Pow(1-distance, 2) + 0.6*math.Pow(1-distance, 10)
+		return 0.25*(1-distance)*(1-distance) + 0.6*math.Pow(1-distance, 10)
 	})
 	for index := range columnCount * rowCount {
 		lampX := x + lampSpacing*float64(index%columnCount-columnCount/2)
