@@ -33,41 +33,37 @@ func TestFirstPostAwardsBadgeOnProfile(t *testing.T) {
 	assert.Equal(t, expected, getBadge(t, fixture.Author, "first-post"))
 }
 
-func TestConcurrentWritesAwardEachBadgeOnce(t *testing.T) {
-	t.Parallel()
+func TestConcurrentPollsAwardEachBadgeOnce(t *testing.T) {
 	fixture := communitytest.NewFixture(t)
-	author, cluster := fixture.Author, fixture.CreateCluster()
+	responses := make([]apptest.Response, 100)
 
-	for _, testCase := range []struct {
-		expectedBadgeIDs []string
-		sendRequest      func() apptest.Response
-	}{
-		{
-			[]string{"first-post", "columnist", "first-poll", "poll-maker"},
-			func() apptest.Response { return author.SendPost(communitytest.BuildPoll()) },
-		},
-		{
-			[]string{"first-comment", "regular", "commenter"},
-			func() apptest.Response { return author.SendComment(communitytest.BuildComment(cluster, "Hello")) },
-		},
-		{
-			[]string{"first-tag", "scout", "tagger"},
-			func() apptest.Response {
-				return author.SendTag(fixture.CreateCluster(), api.TagInput{TopicID: new("eastside")})
-			},
-		},
-	} {
-		responses := make([]apptest.Response, 100)
-		communitytest.SendConcurrently(len(responses), func(index int) apptest.Response {
-			responses[index] = testCase.sendRequest()
-			return responses[index]
-		})
+	communitytest.SendConcurrently(len(responses), func(index int) apptest.Response {
+		responses[index] = fixture.Author.SendPost(communitytest.BuildPoll())
+		return responses[index]
+	})
 
-		assert.ElementsMatch(t, testCase.expectedBadgeIDs, collectAwardedBadgeIDs(t, responses))
-	}
+	assert.ElementsMatch(t, []string{"first-post", "columnist", "first-poll", "poll-maker"}, collectAwardedBadgeIDs(t, responses...))
 }
 
-func collectAwardedBadgeIDs(t *testing.T, responses []apptest.Response) (badgeIDs []string) {
+func TestBadgeIsAwardedByWriteThatReachesThreshold(t *testing.T) {
+	t.Parallel()
+	fixture := communitytest.NewFixture(t)
+	writeCountByBadgeID := map[string]int{}
+
+	for writeCount := 1; writeCount <= 100; writeCount++ {
+		cluster := fixture.CreateCluster()
+		commentResponse := fixture.Author.SendComment(communitytest.BuildComment(cluster, "Hello"))
+		tagResponse := fixture.Author.SendTag(cluster, api.TagInput{TopicID: new("eastside")})
+		for _, badgeID := range collectAwardedBadgeIDs(t, commentResponse, tagResponse) {
+			writeCountByBadgeID[badgeID] = writeCount
+		}
+	}
+
+	expected := map[string]int{"first-comment": 1, "regular": 10, "commenter": 50, "first-tag": 1, "scout": 25, "tagger": 100}
+	assert.Equal(t, expected, writeCountByBadgeID)
+}
+
+func collectAwardedBadgeIDs(t *testing.T, responses ...apptest.Response) (badgeIDs []string) {
 	for _, response := range responses {
 		if response.Status == http.StatusCreated {
 			body := apptest.DecodeBody[struct{ AwardedBadges []api.Badge }](t, response)
