@@ -61,8 +61,9 @@ func (f *Fixture) CreateCluster() community.Target {
 			INSERT INTO clusters (topic_ids, source_ids, article_count, first_seen, last_updated, rank_score)
 			VALUES ('{test-player,northside}', '{test-source}', 1, ?, ?, ?) RETURNING id, first_seen
 		)
-		INSERT INTO articles (cluster_id, source_id, title, url, published_at)
-		SELECT id, 'test-source', ?, 'https://source.example/' || id, first_seen FROM new_cluster RETURNING cluster_id`,
+		INSERT INTO articles (cluster_id, source_id, title, url, url_hash, published_at)
+		SELECT id, 'test-source', ?, 'https://source.example/' || id, sha256(uuid_send(gen_random_uuid())), first_seen
+		FROM new_cluster RETURNING cluster_id`,
 		now, now, rankScore, ClusterTitle).Scan(&clusterID).Error)
 	return community.Target{ClusterID: &clusterID}
 }
