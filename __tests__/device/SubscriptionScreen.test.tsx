@@ -58,6 +58,16 @@ it.each([
   expect(await screen.findByText(expected)).toBeOnTheScreen();
 });
 
+it('disables buying while a payment is pending', async () => {
+  const { billing } = await renderSignedIn();
+  billing.purchaseStatus = 'pending';
+
+  await pressButton(SUBSCRIBE_LABEL);
+
+  await screen.findByText(/waiting for approval/);
+  expect(screen.getByRole('button', { name: SUBSCRIBE_LABEL })).toBeDisabled();
+});
+
 it('explains a store failure', async () => {
   const { billing } = await renderSignedIn();
   jest.spyOn(billing, 'buyPlan').mockRejectedValue(new Error('responseCode 6'));

@@ -8,6 +8,7 @@ import { AppRegistry, Linking } from 'react-native';
 import BackgroundFetch from 'react-native-background-fetch';
 import BootSplash from 'react-native-bootsplash';
 import appConfig from '../../app.json';
+import { createIdleWebSocket } from '../../dev/fakes/idleWebSocket';
 import { buildCluster } from '../../dev/inMemoryApi/builders';
 import { navigationRef } from '../../src/navigation/navigationRef';
 import NativeWidget from '../../src/specs/NativeWidget';
@@ -23,6 +24,8 @@ jest.mock('react-native-keychain', () => ({
   resetGenericPassword: async () => true,
 }));
 jest.mock('react-native-webview', () => ({ WebView: 'WebView' }));
+// React Native's WebSocket is a native module too, and its Jest preset leaves it undefined.
+Object.assign(globalThis, { WebSocket: jest.fn(createIdleWebSocket) });
 
 const cluster = buildCluster({ title: 'Arsenal agree Varela deal' });
 const bodiesByPath: Record<string, object> = {

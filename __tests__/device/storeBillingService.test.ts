@@ -51,13 +51,13 @@ it.each(['pending', 'cancelled'] as const)('returns no receipt for a %s purchase
   expect(await storeBillingService.buyPlan(yearly.productId, 'user-id')).toEqual({ status });
 });
 
-it('returns the existing receipt of a plan that is already owned', async () => {
-  nativeBilling.purchaseProduct.mockResolvedValueOnce({ status: 'alreadyOwned' });
+it('returns the existing subscription instead of buying a second one', async () => {
   nativeBilling.getActivePurchases.mockResolvedValueOnce([purchase]);
 
   const result = await storeBillingService.buyPlan(yearly.productId, 'user-id');
 
   expect(result).toEqual({ status: 'purchased', purchases: [purchase] });
+  expect(nativeBilling.purchaseProduct).not.toHaveBeenCalled();
 });
 
 it('restores a purchase that only a store sync reveals', async () => {

@@ -1,9 +1,12 @@
 import Check from 'lucide-react-native/icons/check';
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { spacing } from '../../styles';
 import { Logo } from '../artwork';
 import { AppText, Icon } from '../ui';
+
+/** In a shorter window, the logo would move the primary button off the screen. */
+const MIN_WINDOW_HEIGHT_FOR_LOGO = 660;
 
 const BENEFITS = [
   'No ads in any feed',
@@ -20,10 +23,11 @@ interface SubscriptionLayoutProps {
 }
 
 export function SubscriptionLayout({ title, subtitle, children, footer }: SubscriptionLayoutProps) {
+  const { height } = useWindowDimensions();
   return (
     <ScrollView contentContainerStyle={styles.content} alwaysBounceVertical={false}>
       <View style={styles.heading}>
-        <Logo size={72} />
+        {height >= MIN_WINDOW_HEIGHT_FOR_LOGO && <Logo size={72} />}
         <AppText
           accessibilityRole="header"
           variant="title"

@@ -48,15 +48,15 @@ export function SubscriptionOffer() {
   }
 
   function renderPrimaryButton() {
-    const state = { isLoading: isPurchasing, disabled: !isOnline || isRestoring };
+    const disabled = !isOnline || isRestoring || outcome?.status === 'pending';
     if (isPurchasing) {
-      return <Button {...state} label="Confirming your purchase" onPress={() => {}} />;
+      return <Button isLoading label="Confirming your purchase" onPress={() => {}} />;
     }
     if (outcome?.status === 'unverified') {
       const { purchase } = outcome;
       return (
         <Button
-          {...state}
+          disabled={disabled}
           label="Try again"
           onPress={() => startAction({ type: 'verify', purchase })}
         />
@@ -66,13 +66,15 @@ export function SubscriptionOffer() {
       const { productId, formattedPrice, period } = selectedPlan;
       return (
         <Button
-          {...state}
+          disabled={disabled}
           label={`Subscribe for ${formattedPrice} a ${period}`}
           onPress={() => startAction({ type: 'buy', productId })}
         />
       );
     }
-    return isFetchingPlans ? null : <Button {...state} label="Try again" onPress={refetchPlans} />;
+    return isFetchingPlans ? null : (
+      <Button disabled={disabled} label="Try again" onPress={refetchPlans} />
+    );
   }
 
   return (

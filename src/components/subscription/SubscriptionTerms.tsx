@@ -1,42 +1,41 @@
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { STORE_DETAILS } from '../../services/billing/storeDetails';
 import { useServices } from '../../services/ServicesContext';
-import { spacing } from '../../styles';
-import { AppText } from '../ui';
+import { sizes, spacing } from '../../styles';
+import { AppText, Touchable } from '../ui';
 
 /** The renewal statement and the links that the stores require beside a subscription offer. */
 export function SubscriptionTerms() {
   const navigation = useNavigation();
   const { billing, openExternalUrl } = useServices();
   return (
-    <AppText variant="caption" color="textMuted" align="center" style={styles.terms}>
-      Renews automatically until cancelled.{' '}
-      <TermsLink
-        label="Terms"
-        onPress={() => openExternalUrl(STORE_DETAILS[billing.store].termsUrl)}
-      />
-      {'\u00a0·\u00a0'}
-      <TermsLink label="Privacy" onPress={() => navigation.navigate('Legal')} />
-    </AppText>
+    <View>
+      <AppText variant="caption" color="textMuted" align="center">
+        Renews automatically until cancelled.
+      </AppText>
+      <View style={styles.links}>
+        <TermsLink
+          label="Terms of use"
+          onPress={() => openExternalUrl(STORE_DETAILS[billing.store].termsUrl)}
+        />
+        <TermsLink label="Privacy notice" onPress={() => navigation.navigate('Legal')} />
+      </View>
+    </View>
   );
 }
 
 function TermsLink({ label, onPress }: { label: string; onPress: () => void }) {
   return (
-    <AppText
-      accessibilityRole="link"
-      variant="caption"
-      color="textBody"
-      onPress={onPress}
-      style={styles.link}
-    >
-      {label}
-    </AppText>
+    <Touchable accessibilityRole="link" onPress={onPress} style={styles.link}>
+      <AppText variant="caption" weight="semiBold" color="textBody">
+        {label}
+      </AppText>
+    </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  terms: { paddingBottom: spacing.md },
-  link: { textDecorationLine: 'underline' },
+  links: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center' },
+  link: { minHeight: sizes.touchTarget, justifyContent: 'center', paddingHorizontal: spacing.md },
 });

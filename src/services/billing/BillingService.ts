@@ -21,7 +21,10 @@ export type PurchaseResult =
 export interface BillingService {
   store: Store;
   listPlans(): Promise<Plan[]>;
-  /** The store embeds `userId` in the receipt, which binds the purchase to that account. */
+  /**
+   * The store embeds `userId` in the receipt, which binds the purchase to that account.
+   * A store account that already subscribes gets its existing purchases and is not charged.
+   */
   buyPlan(productId: string, userId: string): Promise<PurchaseResult>;
   /** Can show the store's sign-in prompt, so it must follow a user action. */
   restorePurchases(): Promise<Purchase[]>;

@@ -14,13 +14,13 @@ export const storeBillingService: BillingService = {
   },
 
   async buyPlan(productId, userId) {
-    const { status, purchase } = await NativeBilling.purchaseProduct(productId, userId);
-    if (status === 'pending' || status === 'cancelled') {
-      return { status };
+    // Google Play would sell the second plan in addition to the first.
+    const activePurchases = await NativeBilling.getActivePurchases();
+    if (activePurchases.length > 0) {
+      return { status: 'purchased', purchases: activePurchases };
     }
-    // Status `alreadyOwned` carries no purchase, so the existing subscription is verified instead.
-    const purchases = purchase ? [purchase] : await NativeBilling.getActivePurchases();
-    return { status: 'purchased', purchases };
+    const { status, purchase } = await NativeBilling.purchaseProduct(productId, userId);
+    return status === 'purchased' ? { status, purchases: purchase ? [purchase] : [] } : { status };
   },
 
   async restorePurchases() {
