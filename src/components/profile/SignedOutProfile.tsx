@@ -15,7 +15,7 @@ export function SignedOutProfile() {
     <ScrollView contentContainerStyle={styles.content}>
       {hasSessionExpired ? (
         <AuthHeading title="You're signed out">
-          Your follows and saved stories are still here. Sign in with the same e-mail to sync them.
+          Your follows and saved stories are still here. Sign in to the same account to sync them.
         </AuthHeading>
       ) : (
         <AuthHeading title="Get off the bench">

@@ -27,7 +27,7 @@ export function ChooseNameScreen() {
       footer={<Button label="Accept rules and join" isLoading={isPending} onPress={submitForm} />}
     >
       <AuthHeading icon={AtSign} title="Choose your name">
-        Other fans see it on your posts and comments. They never see your e-mail.
+        Other fans see this name, and never your e-mail address.
       </AuthHeading>
       <FormTextField
         {...DISPLAY_NAME_FIELD_PROPS}
