@@ -10,11 +10,13 @@ const (
 	// minTransferPoints is the evidence at which an article is transfer news.
 	minTransferPoints = 4
 	// transferSectionPoints apply when the feed or a section of the URL is about transfers.
-	transferSectionPoints = 5
+	transferSectionPoints = 4
 	// dealPartiesPoints apply when the article has a subject and names a club.
 	dealPartiesPoints = 1
-	// noFootballPoints apply when the article names no known club, league or person.
-	noFootballPoints = -1
+	// dealWordingPoints apply instead when the title also names the subject and marks a buyer or a stage.
+	dealWordingPoints = 2
+	// noFootballPoints apply when any other article names no known club, league or person.
+	noFootballPoints = -4
 	// maxCountedMatches bounds how many matches of one label in one field add points.
 	maxCountedMatches = 2
 	// minRoundupPlayerCount is how many players in one sentence make the article a round-up.
@@ -52,16 +54,24 @@ func (article *article) scoreTransferEvidence(isFromTransferFeed bool) int {
 			points += pointsByField[field.kind] * min(field.countMatches(label), maxCountedMatches)
 		}
 	}
+	hasKnownName := slices.ContainsFunc(article.mentions, func(current *mention) bool { return len(current.entities) > 0 })
 	if isFromTransferFeed || article.sections.hasLabel(labelTransfer) {
 		points += transferSectionPoints
-	}
-	if article.subject != nil && slices.ContainsFunc(article.mentions, func(current *mention) bool { return current.kind == entityClub }) {
-		points += dealPartiesPoints
-	}
-	if !slices.ContainsFunc(article.mentions, func(current *mention) bool { return len(current.entities) > 0 }) {
+	} else if !hasKnownName {
 		points += noFootballPoints
 	}
-	return points
+	return points + article.scoreDealParties()
+}
+
+func (article *article) scoreDealParties() int {
+	title := article.fields[fieldTitle]
+	switch {
+	case article.subject == nil || !slices.ContainsFunc(article.mentions, func(current *mention) bool { return current.kind == entityClub }):
+		return 0
+	case article.hasSubjectInTitle() && (title.hasLabel(labelBuyer) || title.hasStageWording()):
+		return dealWordingPoints
+	}
+	return dealPartiesPoints
 }
 
 // isRoundup reports whether the article covers several stories.

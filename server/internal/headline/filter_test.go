@@ -35,6 +35,7 @@ func TestAnalyzeDropsOtherNews(t *testing.T) {
 		"Transfer betting: best bets for deadline day":     "en",
 		"Rugby club sign Quillfeather on two-year deal":    "en",
 		"Everton agree stadium sponsorship deal":           "en",
+		"Bank raises its loan rates":                       "en",
 		"Mainz feiert Sieg gegen Augsburg":                 "de",
 		"Brankovic firma un doblete en la victoria":        "es",
 		"Okonjo signe un doublé, Lille prêt pour la suite": "fr",

@@ -101,6 +101,9 @@ func (article *article) readAlias(field *field, tokens []phrase.Token) (*mention
 		return nil, 0
 	}
 	if len(node.entities) > 0 && node.entities[0].kind != entityOther {
+		if !isListedClub(node.entities[0].topic.ID) && article.startsWithClubAffix(tokens[tokenCount:]) {
+			tokenCount++
+		}
 		return &mention{kind: node.entities[0].kind, entities: node.entities}, tokenCount
 	}
 	// An ambiguous alias or a place can be a given name: "Milan Novak".
@@ -109,7 +112,7 @@ func (article *article) readAlias(field *field, tokens []phrase.Token) (*mention
 		return nil, 0
 	}
 	if len(node.ambiguousClubs) == 0 {
-		if article.startsWithClubAffix(tokens[tokenCount:]) {
+		if tokenCount == 1 && article.startsWithClubAffix(tokens[tokenCount:]) {
 			return article.newUnlistedClubMention(tokens[:tokenCount]), tokenCount + 1
 		}
 		return nil, tokenCount

@@ -25,6 +25,7 @@ func TestAnalyzeFindsBuyer(t *testing.T) {
 		"Leeds latest: United bid for Quillfeather":               {"leeds-united"},
 		"Inter Miami bid for Quillfeather":                        {"inter-miami"},
 		"Chelsea winger Quillfeather joins Dunmorey Town on loan": {"unlisted:dunmorey"},
+		"Exeter City sign Quillfeather":                           {"unlisted:exeter"},
 		"Quillfeather wants to leave Chelsea":                     nil,
 	} {
 		t.Run(title, func(t *testing.T) {

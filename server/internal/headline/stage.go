@@ -32,6 +32,10 @@ func (article *article) detectStage() Stage {
 	return stage
 }
 
+func (field *field) hasStageWording() bool {
+	return field.readClauseStage(span{0, len(field.tokens)}) != ""
+}
+
 // findLeadClause returns the description's first clause if it names the subject.
 func (article *article) findLeadClause() (span, bool) {
 	description := article.fields[fieldDescription]
