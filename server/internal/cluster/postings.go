@@ -45,5 +45,9 @@ func (lists postingLists) findRarestLists(words []string, instant time.Time) [][
 
 // countUntil returns the number of postings published at or before unixSeconds.
 func countUntil(list []*posting, unixSeconds int64) int {
+	// Articles mostly arrive in time order, and each step of the search is a cache miss.
+	if len(list) == 0 || list[len(list)-1].publishedAt <= unixSeconds {
+		return len(list)
+	}
 	return sort.Search(len(list), func(index int) bool { return list[index].publishedAt > unixSeconds })
 }

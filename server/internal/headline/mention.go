@@ -50,7 +50,8 @@ func (article *article) tagMentions(field *field) {
 	if article.vocabulary.language == german || article.vocabulary.language == english && field.kind == fieldSlug {
 		tokens = article.splitGenitives(field, tokens)
 	}
-	tagged := make([]phrase.Token, 0, len(tokens))
+	// Tagging never adds tokens, so it can overwrite those that it has read.
+	tagged := tokens[:0]
 	for len(tokens) > 0 {
 		found, tokenCount := article.readMention(field, tokens)
 		tokenCount = max(tokenCount, 1)

@@ -83,7 +83,8 @@ func (article *article) identifyPerson(person *candidate) {
 		},
 		func(namesake *entity) bool {
 			isFamous := namesake.topic.PopularityRank <= maxFamousRank || namesake.topic.ClubID == ""
-			return len(namesakes) == 1 && namesake.kind == entityPlayer && isFamous && !article.namesOnlyUnlistedClubs()
+			isPlausible := !article.namesOnlyUnlistedClubs() && !article.isAboutManagerJob()
+			return len(namesakes) == 1 && namesake.kind == entityPlayer && isFamous && isPlausible
 		},
 	}
 	for _, condition := range conditions {
