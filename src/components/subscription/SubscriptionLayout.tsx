@@ -5,8 +5,8 @@ import { spacing } from '../../styles';
 import { Logo } from '../artwork';
 import { AppText, Icon } from '../ui';
 
-/** In a shorter window, the logo would move the primary button off the screen. */
-const MIN_WINDOW_HEIGHT_FOR_LOGO = 660;
+/** In a shorter window, the logo and benefits would move the primary button off the screen. */
+const MIN_FULL_LAYOUT_HEIGHT = 700;
 
 const BENEFITS = [
   'No ads in any feed',
@@ -23,11 +23,11 @@ interface SubscriptionLayoutProps {
 }
 
 export function SubscriptionLayout({ title, subtitle, children, footer }: SubscriptionLayoutProps) {
-  const { height } = useWindowDimensions();
+  const isFullLayout = useWindowDimensions().height >= MIN_FULL_LAYOUT_HEIGHT;
   return (
     <ScrollView contentContainerStyle={styles.content} alwaysBounceVertical={false}>
       <View style={styles.heading}>
-        {height >= MIN_WINDOW_HEIGHT_FOR_LOGO && <Logo size={72} />}
+        {isFullLayout && <Logo size={72} />}
         <AppText
           accessibilityRole="header"
           variant="title"
@@ -41,27 +41,38 @@ export function SubscriptionLayout({ title, subtitle, children, footer }: Subscr
           {subtitle}
         </AppText>
       </View>
-      <View style={styles.benefits}>
-        {BENEFITS.map(benefit => (
-          <View key={benefit} style={styles.benefit}>
-            <Icon icon={Check} size={20} color="brand" strokeWidth={2.4} />
-            <AppText color="textBody" style={styles.benefitText}>
-              {benefit}
-            </AppText>
-          </View>
-        ))}
-      </View>
+      {isFullLayout && <BenefitList />}
       {children}
       <View style={styles.footer}>{footer}</View>
     </ScrollView>
   );
 }
 
+function BenefitList() {
+  return (
+    <View style={styles.benefits}>
+      {BENEFITS.map(benefit => (
+        <View key={benefit} style={styles.benefit}>
+          <Icon icon={Check} size={20} color="brand" strokeWidth={2.4} />
+          <AppText color="textBody" style={styles.benefitText}>
+            {benefit}
+          </AppText>
+        </View>
+      ))}
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
   content: { flexGrow: 1, paddingHorizontal: spacing.gutter, paddingVertical: spacing.xs },
-  heading: { alignItems: 'center', gap: 6 },
+  heading: {
+    alignItems: 'center',
+    gap: 6,
+    paddingHorizontal: spacing.gutter,
+    paddingBottom: spacing.lg,
+  },
   title: { marginTop: 6 },
-  benefits: { gap: spacing.md, paddingHorizontal: spacing.xs, paddingVertical: spacing.lg },
+  benefits: { gap: spacing.md, paddingHorizontal: spacing.xs, paddingBottom: spacing.lg },
   benefit: { flexDirection: 'row', alignItems: 'center', gap: spacing.gap },
   benefitText: { flex: 1 },
   footer: { marginTop: 'auto', paddingTop: spacing.gutter, gap: spacing.gap },
