@@ -86,7 +86,7 @@ CREATE TABLE articles (
     description  text NOT NULL DEFAULT '',
     url          text NOT NULL,
     -- SHA-256 of the canonical URL.
-    url_hash     bytea UNIQUE,
+    url_hash     bytea NOT NULL UNIQUE,
     image_url    text,
     published_at timestamptz NOT NULL,
     -- Higher when the title names the deal's person and club; 0 for a teaser.

@@ -4,6 +4,7 @@ import (
 	"context"
 	"errors"
 	"fmt"
+	"runtime/debug"
 	"time"
 
 	"swoop/internal/feedfetch"
@@ -38,6 +39,8 @@ func (service *Service) Poll(ctx context.Context) error {
 		pendingCount -= len(batch)
 		err = errors.Join(err, service.storeBatch(ctx, batch))
 	}
+	// The runtime would keep the cluster indexes' memory until the next poll.
+	debug.FreeOSMemory()
 	return err
 }
 

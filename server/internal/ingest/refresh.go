@@ -64,19 +64,6 @@ func refreshClusterChunk(tx *gorm.DB, clusterIDs pq.Int64Array) error {
 	return tx.Clauses(clause.OnConflict{UpdateAll: true}).Create(&rows).Error
 }
 
-// loadArticles returns each cluster's articles in publication order.
-func loadArticles(tx *gorm.DB, clusterIDs pq.Int64Array) (map[int64][]*articleRow, error) {
-	var articles []*articleRow
-	err := tx.Select("articles.id, cluster_id, source_id, title, published_at, analysis, is_enabled").
-		Joins("JOIN sources ON sources.id = source_id").
-		Where("cluster_id = ANY(?)", clusterIDs).Order("published_at, articles.id").Find(&articles).Error
-	articlesByClusterID := make(map[int64][]*articleRow, len(clusterIDs))
-	for _, article := range articles {
-		articlesByClusterID[article.ClusterID] = append(articlesByClusterID[article.ClusterID], article)
-	}
-	return articlesByClusterID, err
-}
-
 // lockClusterActivity locks the rows in id order, which prevents a deadlock with another multi-row writer.
 func lockClusterActivity(tx *gorm.DB, clusterIDs pq.Int64Array) (map[int64]clusterActivity, error) {
 	var activities []clusterActivity
@@ -90,13 +77,11 @@ func lockClusterActivity(tx *gorm.DB, clusterIDs pq.Int64Array) (map[int64]clust
 }
 
 // summarizeEnabledArticles returns only the time range when every source is disabled.
-func summarizeEnabledArticles(articles []*articleRow) cluster.Summary {
+func summarizeEnabledArticles(articles []*storedArticle) cluster.Summary {
 	var enabledArticles []cluster.Article
 	for _, article := range articles {
-		if article.IsEnabled {
-			enabledArticles = append(enabledArticles, cluster.Article{
-				ID: article.ID, SourceID: article.SourceID, PublishedAt: article.PublishedAt, Analysis: article.Analysis,
-			})
+		if article.isEnabled {
+			enabledArticles = append(enabledArticles, article.Article)
 		}
 	}
 	if len(enabledArticles) == 0 {

@@ -24,8 +24,6 @@ type articleRow struct {
 	FeeAmount   *int64
 	FeeCurrency *string
 	Analysis    headline.Analysis `gorm:"serializer:json"`
-	// IsEnabled is read from a join with sources.
-	IsEnabled bool `gorm:"->"`
 }
 
 func (articleRow) TableName() string { return "articles" }

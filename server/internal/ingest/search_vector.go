@@ -18,7 +18,7 @@ const (
 )
 
 // setSearchVectors indexes each row under its person, its clubs and its enabled sources' titles.
-func setSearchVectors(tx *gorm.DB, rows []clusterRow, articlesByClusterID map[int64][]*articleRow) error {
+func setSearchVectors(tx *gorm.DB, rows []clusterRow, articlesByClusterID map[int64][]*storedArticle) error {
 	searchTextByTopicID, err := loadTopicSearchTexts(tx, rows)
 	if err != nil {
 		return err
@@ -32,8 +32,8 @@ func setSearchVectors(tx *gorm.DB, rows []clusterRow, articlesByClusterID map[in
 			texts = append(texts, searchTextByTopicID[topicID])
 		}
 		for _, article := range articlesByClusterID[row.ID] {
-			if article.IsEnabled {
-				texts = append(texts, article.Title)
+			if article.isEnabled {
+				texts = append(texts, article.title)
 			}
 		}
 		rows[index].SearchVector = buildSearchVector(texts)

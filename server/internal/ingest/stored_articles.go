@@ -7,6 +7,7 @@ import (
 	"slices"
 	"time"
 
+	"github.com/lib/pq"
 	"golang.org/x/sync/errgroup"
 	"gorm.io/gorm"
 
@@ -23,32 +24,49 @@ const (
 type storedArticle struct {
 	cluster.Article
 	clusterID    int64
+	title        string
+	isEnabled    bool
 	analysisJSON []byte
 }
 
 // loadClusterIndex returns an index of the clusters that can accept an article published between start and end.
 func loadClusterIndex(tx *gorm.DB, start, end time.Time) (*cluster.Index, error) {
-	rows, err := tx.Raw(`
-		SELECT cluster_id, articles.id, source_id, published_at, analysis
-		FROM articles JOIN clusters ON clusters.id = cluster_id
-		WHERE last_updated >= ? AND first_seen <= ?
-		ORDER BY articles.id`, start.Add(-cluster.MaxIdleTime), end.Add(cluster.MaxIdleTime)).Rows()
+	query := tx.Joins("JOIN clusters ON clusters.id = cluster_id").
+		Where("last_updated >= ? AND first_seen <= ?", start.Add(-cluster.MaxIdleTime), end.Add(cluster.MaxIdleTime)).
+		Order("articles.id")
+	clusterIndex := cluster.NewIndex()
+	err := visitArticles(query, func(article *storedArticle) { clusterIndex.Add(article.clusterID, article.Article) })
+	return clusterIndex, err
+}
+
+// loadArticles returns each cluster's articles in publication order.
+func loadArticles(tx *gorm.DB, clusterIDs pq.Int64Array) (map[int64][]*storedArticle, error) {
+	query := tx.Where("cluster_id = ANY(?)", clusterIDs).Order("published_at, articles.id")
+	articlesByClusterID := make(map[int64][]*storedArticle, len(clusterIDs))
+	err := visitArticles(query, func(article *storedArticle) {
+		articlesByClusterID[article.clusterID] = append(articlesByClusterID[article.clusterID], article)
+	})
+	return articlesByClusterID, err
+}
+
+// visitArticles calls visit with each article that query selects, in order.
+func visitArticles(query *gorm.DB, visit func(article *storedArticle)) error {
+	rows, err := query.Table("articles").Joins("JOIN sources ON sources.id = source_id").
+		Select("articles.id, source_id, published_at, cluster_id, title, is_enabled, analysis").Rows()
 	if err != nil {
-		return nil, err
+		return err
 	}
 	defer rows.Close()
-
-	clusterIndex := cluster.NewIndex()
 	for {
 		articles, err := scanArticleChunk(rows)
 		if err != nil || len(articles) == 0 {
-			return clusterIndex, err
+			return err
 		}
 		if err := decodeAnalyses(articles); err != nil {
-			return nil, err
+			return err
 		}
 		for _, article := range articles {
-			clusterIndex.Add(article.clusterID, article.Article)
+			visit(article)
 		}
 	}
 }
@@ -57,7 +75,9 @@ func scanArticleChunk(rows *sql.Rows) ([]*storedArticle, error) {
 	var articles []*storedArticle
 	for len(articles) < scanChunkSize && rows.Next() {
 		article := &storedArticle{}
-		if err := rows.Scan(&article.clusterID, &article.ID, &article.SourceID, &article.PublishedAt, &article.analysisJSON); err != nil {
+		err := rows.Scan(&article.ID, &article.SourceID, &article.PublishedAt,
+			&article.clusterID, &article.title, &article.isEnabled, &article.analysisJSON)
+		if err != nil {
 			return nil, err
 		}
 		articles = append(articles, article)
@@ -74,6 +94,7 @@ func decodeAnalyses(articles []*storedArticle) error {
 				if err := json.Unmarshal(article.analysisJSON, &article.Analysis); err != nil {
 					return fmt.Errorf("decode analysis of article %d: %w", article.ID, err)
 				}
+				article.analysisJSON = nil
 			}
 			return nil
 		})
