@@ -35,7 +35,7 @@ const PRIVACY_NOTICE: LegalDocument = {
     },
     {
       heading: 'Your IP address',
-      text: 'To limit abuse of sign-in and feedback, we keep a hash of your IP address for about a day.',
+      text: 'To limit abuse of sign-in and feedback, we keep hashes of your IP address and of the e-mail address you enter for about a day.',
     },
     {
       heading: 'Publishers and ads',
@@ -43,7 +43,7 @@ const PRIVACY_NOTICE: LegalDocument = {
     },
     {
       heading: 'Deleting your account',
-      text: 'Delete account, in Settings, removes your profile, preferences, votes, badges and saved items. Your posts and comments stay under “deleted user”. Tags, reports and feedback stay with no link to you.',
+      text: 'Delete account, in Settings, removes your profile, preferences, votes, badges and saved items. Your posts and comments stay under “deleted user”. Tags, reports, feedback and purchase references stay with no link to you.',
     },
   ],
 };
