@@ -60,6 +60,10 @@ test('Send feedback', async ({ app, page }) => {
   await page.getByRole('textbox').fill('Love the timelines. Could you add more Scottish sources?');
   await app.captureScreenshot('feedback');
 
+  await app.setOffline(true);
+  await app.captureScreenshot('feedback-offline');
+
+  await app.setOffline(false);
   await app.pressButton('Back');
   await app.captureScreenshot('feedback-discard');
 

@@ -81,6 +81,16 @@ test('club and league pages', async ({ app, page }) => {
   await app.captureScreenshot('topic-empty');
 });
 
+test('topic page while loading and after a failure', async ({ app, page }) => {
+  await page.route('**/v1/topics/arsenal', () => {});
+  await app.open('/topics/arsenal');
+  await app.captureScreenshot('topic-loading');
+
+  await app.open('/topics/unknown-club');
+  await page.getByText("Couldn't load this topic").waitFor();
+  await app.captureScreenshot('topic-error');
+});
+
 test('player timeline', async ({ app, page, server }) => {
   const titles = [
     'Juventus agree £58m deal to sign Jarrod Bowen',

@@ -6,10 +6,9 @@ import { colors, MAX_COMPACT_FONT_SCALE, radii, spacing } from '../../styles';
 import { ClubShield } from '../artwork';
 import { AppText, Icon, Skeleton, SkeletonBlock, Touchable } from '../ui';
 
-export const CLUB_COLUMN_COUNT = 3;
 export const CLUB_TILE_MARGIN = spacing.gap / 2;
 const TILE_HEIGHT = 108;
-const SKELETON_ROW_COUNT = 4;
+const SKELETON_TILE_COUNT = 12;
 
 interface ClubTileProps {
   club: Topic;
@@ -49,7 +48,7 @@ export const ClubTile = memo(({ club, isSelected, onToggle }: ClubTileProps) => 
 export function ClubGridSkeleton() {
   return (
     <Skeleton accessibilityLabel="Loading clubs" style={styles.skeletonGrid}>
-      {Array.from({ length: CLUB_COLUMN_COUNT * SKELETON_ROW_COUNT }, (_, index) => (
+      {Array.from({ length: SKELETON_TILE_COUNT }, (_, index) => (
         <View key={index} style={styles.skeletonCell}>
           <SkeletonBlock height={TILE_HEIGHT} radius={radii.cover} />
         </View>

@@ -2,7 +2,7 @@ import Svg, { Circle, Defs, LinearGradient, RadialGradient, Rect, Stop } from 'r
 import { colors } from '../../styles';
 import { getKit, Shirt } from '../artwork';
 
-const WIDTH = 390;
+const WIDTH = 690;
 const HEIGHT = 450;
 const FADE_HEIGHT = 130;
 
@@ -10,7 +10,7 @@ const BRAND_KIT = getKit();
 const LIGHT_KIT = getKit({ colors: [colors.primary, colors.surfaceRaised] });
 const DARK_KIT = getKit({ colors: [colors.controlActive, colors.textStrong] });
 
-/** Fills its parent view; a short parent crops the top. */
+/** Fills its parent view; it scales with the height and is cropped at the sides. */
 export function WelcomeArtwork() {
   return (
     <Svg
@@ -21,7 +21,13 @@ export function WelcomeArtwork() {
       preserveAspectRatio="xMidYMax slice"
     >
       <Defs>
-        <RadialGradient id="welcomeGlow" cx="50%" cy="48%" r="68%">
+        <RadialGradient
+          id="welcomeGlow"
+          gradientUnits="userSpaceOnUse"
+          cx={WIDTH / 2}
+          cy={215}
+          r={290}
+        >
           <Stop offset={0} stopColor={colors.brand} stopOpacity={0.5} />
           <Stop offset={1} stopColor={colors.brand} stopOpacity={0} />
         </RadialGradient>
@@ -43,18 +49,18 @@ export function WelcomeArtwork() {
       <Shirt
         kit={LIGHT_KIT}
         squadNumber="9"
-        transform="translate(-46 200) scale(0.98) rotate(-14 100 110)"
+        transform="translate(104 200) scale(0.98) rotate(-14 100 110)"
       />
       <Shirt
         kit={DARK_KIT}
         squadNumber="10"
-        transform="translate(240 200) scale(0.98) rotate(14 100 110)"
+        transform="translate(390 200) scale(0.98) rotate(14 100 110)"
       />
       <Shirt
         kit={BRAND_KIT}
         name="Who next"
         squadNumber="?"
-        transform="translate(60 140) scale(1.35)"
+        transform="translate(210 140) scale(1.35)"
       />
       <Rect y={HEIGHT - FADE_HEIGHT} width={WIDTH} height={FADE_HEIGHT} fill="url(#welcomeFade)" />
     </Svg>

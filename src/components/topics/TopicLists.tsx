@@ -23,6 +23,7 @@ export function CatalogTopicList({ kind, searchText = '' }: CatalogTopicListProp
     <TopicList
       key={`${kind}:${searchText}`}
       data={query.data}
+      scrollEnabled={!query.isPending}
       onEndReached={() => loadNextPage(query)}
       refreshControl={refreshControl}
       ListHeaderComponent={
@@ -48,7 +49,7 @@ export function FollowedTopicList({ onBrowseClubs }: { onBrowseClubs: () => void
       ListEmptyComponent={
         <EmptyState
           icon={Star}
-          title="You don't follow anyone yet"
+          title="No follows yet"
           hint="Follow clubs, leagues and players to fill My Feed with their news."
           action={{ label: 'Browse clubs', onPress: onBrowseClubs }}
         />

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Topic } from '../../api';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { selectTopicState, usePreferencesStore } from '../../store/preferencesStore';
 import { colors, spacing } from '../../styles';
 import { describeTopic } from '../../utils/topics';
@@ -9,21 +10,22 @@ import { AppText, Skeleton, SkeletonBlock, Touchable } from '../ui';
 import { TopicAvatar } from './TopicAvatar';
 import { TopicStateControl } from './TopicStateControl';
 
-const AVATAR_SIZE = 38;
+const AVATAR_SIZE = 36;
 
 export const TopicRow = memo(({ topic }: { topic: Topic }) => {
   const navigation = useNavigation();
   const state = usePreferencesStore(preferences => selectTopicState(preferences, topic.id));
+  const hasLargeText = useHasLargeText();
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, hasLargeText && styles.wrappedRow]}>
       <Touchable
         accessibilityLabel={`${topic.name}, ${describeTopic(topic)}`}
         onPress={() => navigation.navigate('Topic', { topicId: topic.id })}
-        style={styles.summary}
+        style={[styles.summary, hasLargeText && styles.fullWidthSummary]}
       >
         <TopicAvatar topic={topic} size={AVATAR_SIZE} />
         <View style={styles.labels}>
-          <AppText variant="headline" numberOfLines={2}>
+          <AppText weight="semiBold" numberOfLines={2}>
             {topic.name}
           </AppText>
           <AppText variant="caption" color="textMuted" numberOfLines={1}>
@@ -70,7 +72,7 @@ const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.xs,
+    gap: 2,
     paddingHorizontal: spacing.gutter,
     borderBottomWidth: 1,
     borderBottomColor: colors.divider,
@@ -79,9 +81,11 @@ const styles = StyleSheet.create({
     flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.md,
+    gap: spacing.gap,
     paddingVertical: spacing.gap,
   },
+  wrappedRow: { flexWrap: 'wrap', justifyContent: 'flex-end', paddingBottom: spacing.sm },
+  fullWidthSummary: { minWidth: '100%' },
   labels: { flex: 1 },
   skeletonLabels: { flex: 1, gap: spacing.sm },
 });

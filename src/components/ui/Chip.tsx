@@ -33,7 +33,7 @@ export function Chip({
   const content = (
     <>
       {icon && <Icon icon={icon} size={14} color="textBody" />}
-      {leading}
+      {leading ? <View>{leading}</View> : null}
       <AppText
         variant={isSmall ? 'chip' : 'caption'}
         weight="medium"

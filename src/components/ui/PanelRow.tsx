@@ -1,6 +1,7 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { colors, sizes, spacing } from '../../styles';
 import { AppText } from './AppText';
 import { Icon, type IconComponent } from './Icon';
@@ -32,10 +33,13 @@ export function PanelRow({
   hasChevron = !!onPress && !isDestructive,
   disabled = false,
 }: PanelRowProps) {
+  const hasLargeText = useHasLargeText();
   const content = (
     <>
-      {icon && <Icon icon={icon} size={20} color={isDestructive ? 'error' : 'textMuted'} />}
-      {leading}
+      {!hasLargeText && icon && (
+        <Icon icon={icon} size={20} color={isDestructive ? 'error' : 'textMuted'} />
+      )}
+      {!hasLargeText && leading}
       <View style={styles.labels}>
         <AppText variant="label" color={isDestructive ? 'error' : 'text'}>
           {label}

@@ -44,7 +44,7 @@ export function SegmentedControl<Value extends string>({
             style={styles.segment}
           >
             <AppText
-              variant="bodySmall"
+              variant={segments.length > 3 ? 'caption' : 'bodySmall'}
               weight="semiBold"
               color={segment.value === value ? 'onPrimary' : 'textMuted'}
               numberOfLines={1}
@@ -79,6 +79,7 @@ const styles = StyleSheet.create({
   segment: {
     flex: 1,
     minHeight: sizes.touchTarget,
+    paddingHorizontal: 3,
     alignItems: 'center',
     justifyContent: 'center',
   },

@@ -2,12 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import { useCallback, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Topic } from '../../api';
-import {
-  CLUB_COLUMN_COUNT,
-  CLUB_TILE_MARGIN,
-  ClubGridSkeleton,
-  ClubTile,
-} from '../../components/onboarding/ClubTile';
+import { CLUB_TILE_MARGIN, ClubGridSkeleton, ClubTile } from '../../components/onboarding/ClubTile';
 import { TopicListPlaceholder } from '../../components/topics/TopicListPlaceholder';
 import {
   AppText,
@@ -20,6 +15,7 @@ import {
 } from '../../components/ui';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { useFinishOnboarding } from '../../hooks/useFinishOnboarding';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { useTopicList } from '../../hooks/useTopicList';
 import { colors, radii, sizes, spacing } from '../../styles';
 import { loadNextPage } from '../../utils/paging';
@@ -27,6 +23,7 @@ import { formatCount } from '../../utils/text';
 
 export function ChooseClubsScreen() {
   const finishOnboarding = useFinishOnboarding();
+  const columnCount = useHasLargeText() ? 2 : 3;
   const [inputText, setInputText] = useState('');
   const [selectedClubs, setSelectedClubs] = useState<Topic[]>([]);
   const searchText = useDebouncedValue(inputText.trim());
@@ -49,7 +46,7 @@ export function ChooseClubsScreen() {
       </View>
       <FlashList
         data={query.data}
-        numColumns={CLUB_COLUMN_COUNT}
+        numColumns={columnCount}
         contentContainerStyle={styles.grid}
         keyboardShouldPersistTaps="handled"
         keyExtractor={club => club.id}

@@ -5,7 +5,7 @@ import { WelcomeArtwork } from '../../components/onboarding/WelcomeArtwork';
 import { AppText, Button, TextButton } from '../../components/ui';
 import { useFinishOnboarding } from '../../hooks/useFinishOnboarding';
 import type { RootScreenProps } from '../../navigation/types';
-import { colors, MAX_COMPACT_FONT_SCALE, spacing } from '../../styles';
+import { colors, spacing } from '../../styles';
 
 export function WelcomeScreen({ navigation }: RootScreenProps<'Welcome'>) {
   // The artwork extends under the status bar, so this screen applies the insets itself.
@@ -27,7 +27,7 @@ export function WelcomeScreen({ navigation }: RootScreenProps<'Welcome'>) {
             variant="display"
             color="textStrong"
             align="center"
-            maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
+            allowFontScaling={false}
           >
             {'Every transfer.\nOne story each.'}
           </AppText>

@@ -26,7 +26,7 @@ export function SearchScreen({ navigation }: RootScreenProps<'Search'>) {
     <Screen avoidsKeyboard>
       <View style={styles.header}>
         <SearchField
-          placeholder="Clubs, players and stories"
+          placeholder="Clubs, players, stories"
           autoFocus
           value={inputText}
           onChangeText={setInputText}

@@ -5,6 +5,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { describeError } from '../../api';
 import { RadialGlow } from '../../components/artwork';
 import { ClusterList } from '../../components/feed/ClusterList';
+import { ClusterListSkeleton } from '../../components/feed/ClusterListSkeleton';
 import { TimelineEntry } from '../../components/topics/TimelineEntry';
 import { getTopicColor } from '../../components/topics/TopicAvatar';
 import { TopicHeader, TopicHeaderSkeleton } from '../../components/topics/TopicHeader';
@@ -48,7 +49,12 @@ export function TopicScreen({ route }: RootScreenProps<'Topic'>) {
       );
     }
     if (!topic) {
-      return <TopicHeaderSkeleton />;
+      return (
+        <>
+          <TopicHeaderSkeleton />
+          <ClusterListSkeleton isCollapsed={false} hasLargeCards={false} />
+        </>
+      );
     }
     if (state === 'block') {
       return (

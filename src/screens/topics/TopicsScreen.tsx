@@ -46,7 +46,7 @@ export function TopicsScreen() {
       />
       <View style={styles.controls}>
         <SearchField
-          placeholder="Search clubs, leagues and players"
+          placeholder="Search clubs, leagues, players"
           value={inputText}
           onChangeText={setInputText}
         />
