@@ -11,7 +11,8 @@ const fontFileNames = fs.readdirSync(FONT_DIRECTORY).filter(name => name.endsWit
 
 function renderPage() {
   const fontFaces = fontFileNames.map(
-    name => `@font-face { font-family: ${path.parse(name).name}; src: url(/fonts/${name}); }`,
+    name =>
+      `@font-face { font-family: ${path.parse(name).name}; font-weight: 100 900; src: url(/fonts/${name}); }`,
   );
   return fs
     .readFileSync(PAGE_PATH, 'utf8')
