@@ -2,13 +2,8 @@ import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import { buildPoll, buildPost } from '../../dev/inMemoryApi/communityBuilders';
 import { CommunityScreen } from '../../src/screens/community/CommunityScreen';
 import { renderScreen } from '../support/render';
-import {
-  createCommunityApi,
-  createErrorHandler,
-  getPostedBodies,
-  pressButton,
-  signIn,
-} from './support';
+import { signIn } from '../support/signIn';
+import { createCommunityApi, createErrorHandler, getPostedBodies, pressButton } from './support';
 
 describe('the list', () => {
   it('requests the most active posts when that sort is selected', async () => {

@@ -1,13 +1,13 @@
 import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { CommunityScreen } from '../../src/screens/community/CommunityScreen';
 import { renderScreen } from '../support/render';
+import { signIn } from '../support/signIn';
 import {
   createCommunityApi,
   createErrorHandler,
   fillField,
   getPostedBodies,
   pressButton,
-  signIn,
 } from './support';
 
 const TITLE = 'Who should Arsenal sign up front?';

@@ -4,7 +4,8 @@ import { buildMember, buildModerationItem } from '../../dev/inMemoryApi/communit
 import type { ModerationActionInput, ModerationItem, Role } from '../../src/api';
 import { ModerationSettingsRow } from '../../src/components/moderation/ModerationSettingsRow';
 import { renderApp, renderScreen } from '../support/render';
-import { createCommunityApi, getPostedBodies, pressButton, signIn } from './support';
+import { signIn } from '../support/signIn';
+import { createCommunityApi, getPostedBodies, pressButton } from './support';
 
 const author = buildMember('itk_insider');
 const reportedComment = buildModerationItem({ author });

@@ -8,13 +8,13 @@ import {
 } from '../../dev/inMemoryApi/communityBuilders';
 import type { Comment, Post } from '../../src/api';
 import { renderApp } from '../support/render';
+import { signIn } from '../support/signIn';
 import {
   createCommunityApi,
   createErrorHandler,
   fillField,
   getPostedBodies,
   pressButton,
-  signIn,
 } from './support';
 
 const member = buildMember('northbank_nia');

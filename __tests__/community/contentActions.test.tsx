@@ -4,7 +4,8 @@ import type { Profile } from '../../src/api';
 import { BlockedMembersSection } from '../../src/components/community/BlockedMembersSection';
 import { CommunityScreen } from '../../src/screens/community/CommunityScreen';
 import { renderScreen } from '../support/render';
-import { createCommunityApi, getPostedBodies, pressButton, signIn } from './support';
+import { signIn } from '../support/signIn';
+import { createCommunityApi, getPostedBodies, pressButton } from './support';
 
 const author = buildMember('xg_tom');
 

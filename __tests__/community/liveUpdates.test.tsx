@@ -8,6 +8,7 @@ import {
 import type { CommunityState } from '../../dev/inMemoryApi/sampleCommunity';
 import type { CommentInput, CommentPage, RealtimeEvent } from '../../src/api';
 import { renderApp } from '../support/render';
+import { signIn } from '../support/signIn';
 import { FakeRealtimeServer } from './FakeRealtimeServer';
 import {
   createCommunityApi,
@@ -15,7 +16,6 @@ import {
   fillField,
   getPostedBodies,
   pressButton,
-  signIn,
 } from './support';
 
 const member = buildMember('northbank_nia');

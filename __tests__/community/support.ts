@@ -2,21 +2,12 @@ import { screen, userEvent } from '@testing-library/react-native';
 import { createInMemoryApi, type InMemoryApi } from '../../dev/inMemoryApi';
 import { HttpError } from '../../dev/inMemoryApi/router';
 import type { CommunityState } from '../../dev/inMemoryApi/sampleCommunity';
-import type { ErrorResponse, Profile } from '../../src/api';
-import { useSessionStore } from '../../src/store/sessionStore';
-import { useSyncStore } from '../../src/store/syncStore';
+import type { ErrorResponse } from '../../src/api';
 
 export function createCommunityApi(state: Partial<CommunityState> = {}): InMemoryApi {
   const api = createInMemoryApi();
   Object.assign(api.community, { posts: [], comments: [] }, state);
   return api;
-}
-
-export function signIn(api: InMemoryApi, overrides: Partial<Profile> = {}) {
-  const profile = api.account.createProfile(overrides);
-  useSyncStore.getState().setOwner(profile.id);
-  useSessionStore.getState().startSession(api.account.createSession(profile));
-  return { id: profile.id, displayName: profile.displayName ?? '' };
 }
 
 /** Returns a route handler that answers with an error. */

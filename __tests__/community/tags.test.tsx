@@ -4,7 +4,8 @@ import { sampleTopics } from '../../dev/inMemoryApi/sampleCatalog';
 import type { Profile, Tag } from '../../src/api';
 import { ClusterDiscussion } from '../../src/components/comments/ClusterDiscussion';
 import { renderScreen } from '../support/render';
-import { createCommunityApi, createErrorHandler, fillField, pressButton, signIn } from './support';
+import { signIn } from '../support/signIn';
+import { createCommunityApi, createErrorHandler, fillField, pressButton } from './support';
 
 const cluster = buildCluster({ topics: [sampleTopics.arsenal] });
 

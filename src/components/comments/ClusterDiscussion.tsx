@@ -1,4 +1,8 @@
+import { useQueryClient } from '@tanstack/react-query';
+import { useEffect } from 'react';
 import type { Cluster } from '../../api';
+import { setClusterCommentCount } from '../../api/clusterCache';
+import { useComments } from '../../hooks/community/useComments';
 import { useTags } from '../../hooks/community/useTags';
 import { TagSection } from '../tags/TagSection';
 import { CommentThread, type CommentThreadProps } from './CommentThread';
@@ -17,11 +21,21 @@ export function ClusterDiscussion({
   onScroll,
   onRefresh,
 }: ClusterDiscussionProps) {
+  const target = { targetType: 'cluster', targetId: cluster.id } as const;
+  const queryClient = useQueryClient();
   const { refetch: refetchTags } = useTags(cluster.id);
+  const commentCount = useComments(target).data?.commentCount;
+
+  useEffect(() => {
+    if (commentCount !== undefined) {
+      setClusterCommentCount(queryClient, cluster.id, commentCount);
+    }
+  }, [queryClient, cluster.id, commentCount]);
+
   return (
     <CommentThread
       key={cluster.id}
-      target={{ targetType: 'cluster', targetId: cluster.id }}
+      target={target}
       header={
         <>
           {header}

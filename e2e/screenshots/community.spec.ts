@@ -1,0 +1,176 @@
+import type { ClusterPage } from '../../src/api';
+import {
+  applyModerationAction,
+  createComment,
+  createModeratorSession,
+  createPost,
+  openModeration,
+  POLL_FIELDS,
+  sendComment,
+  waitUntilLive,
+} from '../support/community';
+import { test } from '../support/fixtures';
+import { createMember, createSession, openSignedIn } from '../support/members';
+
+const SAMPLE_MEMBER_EMAIL = 'nia@example.com';
+const SAMPLE_POLL_TITLE = 'Is £58m a fair price for Varela?';
+const POST_LIST_PATTERN = '**/v1/posts?*';
+
+test('Community and Post Detail', async ({ app, page, server }) => {
+  await openSignedIn(app, await createMember(server));
+  await app.openTab('Community');
+  await app.scrollTo(page.getByRole('button', { name: SAMPLE_POLL_TITLE }));
+  await app.captureScreenshot('community');
+  await page.getByLabel(SAMPLE_POLL_TITLE).getByRole('radio', { name: 'Bargain' }).click();
+  await app.captureScreenshot('community-voted');
+
+  await app.pressButton(SAMPLE_POLL_TITLE);
+  await waitUntilLive(app);
+  await app.captureScreenshot('post-poll');
+  await app.pressButton('Post options');
+  await app.captureScreenshot('post-options');
+  await app.pressButton('Report post');
+  await app.captureScreenshot('post-report');
+  await page.keyboard.press('Escape');
+  await app.setOffline(true);
+  await app.captureScreenshot('post-offline');
+  await app.pressButton('Back');
+  await app.captureScreenshot('community-offline');
+
+  await app.setOffline(false);
+  await (await app.scrollTo(page.getByRole('button', { name: 'Loan with an obligation' }))).click();
+  await waitUntilLive(app);
+  await app.captureScreenshot('post-story');
+  await page.route('**/v1/comments', route => route.abort());
+  await sendComment(app, 'And if the buyer is relegated?');
+  await page.getByText('Not sent').waitFor();
+  await app.captureScreenshot('post-comment-failed');
+});
+
+test('Community without posts', async ({ app, page }) => {
+  await page.route(POST_LIST_PATTERN, () => {});
+  await app.open();
+  await app.openTab('Community');
+  await app.captureScreenshot('community-loading');
+
+  await page.route(POST_LIST_PATTERN, route => route.abort());
+  await app.openTab('Most active');
+  await page.getByText("Couldn't load posts").waitFor();
+  await app.captureScreenshot('community-error');
+
+  await page.route(POST_LIST_PATTERN, route =>
+    route.fulfill({ json: { items: [], nextCursor: null } }),
+  );
+  await app.pressButton('Try again');
+  await page.getByText('No posts yet').waitFor();
+  await app.captureScreenshot('community-empty');
+});
+
+test('Tags and comments on a story', async ({ app, page, server }) => {
+  const feed: ClusterPage = await server.sendRequest('GET', '/v1/feed?limit=1');
+  const clusterId = feed.items[0].id;
+  await openSignedIn(app, await createMember(server), `/clusters/${clusterId}`);
+  await waitUntilLive(app);
+  await app.pressButton('Add tag');
+  await app.captureScreenshot('tags-picker');
+  await page.getByRole('searchbox').fill('Statement signing');
+  await page.getByText('No club, league or player').waitFor();
+  await app.captureScreenshot('tags-free-text');
+
+  await app.pressButton('Add “Statement signing”');
+  await app.pressButton(/^Badge earned/);
+  await page.getByRole('heading', { name: 'Tags' }).evaluate(heading => heading.scrollIntoView());
+  await app.captureScreenshot('tags-and-comments');
+  await app.pressButton(/^Statement signing/);
+  await app.captureScreenshot('tags-options');
+});
+
+test('Profile activity and Badges', async ({ app, page, server }) => {
+  await openSignedIn(app, await createSession(server, SAMPLE_MEMBER_EMAIL));
+  await app.openTab('Profile');
+  await page.getByRole('button', { name: 'See all badges' }).waitFor();
+  await app.captureScreenshot('badges-on-profile');
+  await app.pressButton('See all badges');
+  await app.captureScreenshot('badges');
+});
+
+test('Moderation', async ({ app, page, server }) => {
+  await openSignedIn(app, await createModeratorSession(server));
+  await openModeration(app);
+  await page.getByRole('article').first().waitFor();
+  await app.captureScreenshot('moderation-reported');
+  await page.getByRole('button', { name: 'Suspend' }).first().click();
+  await app.captureScreenshot('moderation-suspend');
+  await app.pressButton('Cancel');
+  for (const queue of ['Recent', 'Hidden']) {
+    await app.openTab(queue);
+    await page.getByRole('progressbar').waitFor({ state: 'hidden' });
+    await app.captureScreenshot(`moderation-${queue.toLowerCase()}`);
+  }
+});
+
+test('Compose', async ({ app, page, server }) => {
+  const member = await createMember(server);
+  await openSignedIn(app, member);
+  await app.openTab('Profile');
+  await page.getByText('No posts yet').waitFor();
+  await app.captureScreenshot('badges-new-member');
+  await app.pressButton('Write a post');
+  await app.captureScreenshot('compose-story');
+
+  await app.openTab('Poll');
+  await page.getByLabel('Question').fill('Who should Arsenal sign up front?');
+  await page.getByLabel('Option 1').fill('Emil Sørby');
+  await app.pressButton('Add topic');
+  await page.getByRole('button', { name: 'Add Arsenal', exact: true }).waitFor();
+  await app.captureScreenshot('compose-topics');
+  await app.pressButton('Add Arsenal');
+  await app.pressButton('Post');
+  await app.captureScreenshot('compose-poll-error');
+
+  await page.getByLabel('Option 2').fill('Nobody, trust the academy and wait for the summer');
+  await app.pressButton('Add option');
+  const json = {
+    code: 'rate_limited',
+    message: 'You can publish 10 posts a day. Try again in 3 hours.',
+  };
+  await page.route('**/v1/posts', route => route.fulfill({ status: 429, json }), { times: 1 });
+  await app.pressButton('Post');
+  await page.getByText(json.message).waitFor();
+  await app.captureScreenshot('compose-rate-limited');
+
+  await app.pressButton('Post');
+  await page.getByText('Badge earned').waitFor();
+  await app.captureScreenshot('badges-celebration');
+});
+
+test('Hidden, suspended and deleted', async ({ app, page, secondApp, server }) => {
+  const member = await createMember(server);
+  const deletedMember = await createMember(server);
+  const { id: targetId } = await createPost(server, member, POLL_FIELDS);
+  await createComment(server, deletedMember, { targetId, text: 'صفقة رائعة 🔥' });
+  const comment = await createComment(server, member, { targetId, text: 'Message me for tips' });
+  await server.sendRequest('DELETE', '/v1/me', { token: deletedMember.token });
+  await applyModerationAction(server, {
+    action: 'hide',
+    targetType: 'comment',
+    targetId: comment.id,
+  });
+  await applyModerationAction(server, { action: 'hide', targetType: 'post', targetId });
+  await applyModerationAction(server, {
+    action: 'suspend',
+    targetType: 'member',
+    targetId: member.profile.id,
+  });
+
+  await openSignedIn(app, member, `/posts/${targetId}`);
+  await page.getByText('Your account is suspended').waitFor();
+  await app.captureScreenshot('post-hidden');
+  await app.pressButton('Post options');
+  await app.pressButton('Delete post');
+  await app.captureScreenshot('post-delete');
+
+  await secondApp.open(`/posts/${targetId}`);
+  await secondApp.page.getByText('no longer available').waitFor();
+  await secondApp.captureScreenshot('post-unavailable');
+});

@@ -1,0 +1,59 @@
+import { randomUUID } from 'node:crypto';
+import type { Locator } from '@playwright/test';
+import type { Comment, ModerationActionInput, Post, PostInput, Session } from '../../src/api';
+import type { AppDriver } from './AppDriver';
+import { createPlayerName, type DevServer } from './DevServer';
+import { createSession } from './members';
+
+export const POLL_FIELDS: Partial<PostInput> = { type: 'poll', options: ['Bargain', 'Overpriced'] };
+
+export function createPostTitle(): string {
+  return `Is ${createPlayerName()} worth the fee?`;
+}
+
+export async function createPost(
+  server: DevServer,
+  { token }: Session,
+  fields: Partial<PostInput> = {},
+): Promise<Post> {
+  const data = { id: randomUUID(), type: 'story', title: createPostTitle(), ...fields };
+  return (await server.sendRequest('POST', '/v1/posts', { data, token })).post;
+}
+
+export async function createComment(
+  server: DevServer,
+  { token }: Session,
+  fields: Pick<Comment, 'targetId' | 'text'> & Partial<Pick<Comment, 'targetType'>>,
+): Promise<Comment> {
+  const data = { id: randomUUID(), targetType: 'post', ...fields };
+  return (await server.sendRequest('POST', '/v1/comments', { data, token })).comment;
+}
+
+export function createModeratorSession(server: DevServer): Promise<Session> {
+  return createSession(server, 'moderator@example.com');
+}
+
+export async function applyModerationAction(server: DevServer, data: ModerationActionInput) {
+  const { token } = await createModeratorSession(server);
+  await server.sendRequest('POST', '/v1/moderation/actions', { data, token });
+}
+
+/** Returns the post or moderation item that contains `text`. */
+export function getArticle(app: AppDriver, text: string): Locator {
+  return app.page.getByRole('article').filter({ hasText: text });
+}
+
+export async function sendComment(app: AppDriver, text: string): Promise<void> {
+  await app.page.getByRole('textbox', { name: 'Add a comment' }).fill(text);
+  await app.pressButton('Send comment');
+}
+
+export async function waitUntilLive(app: AppDriver): Promise<void> {
+  await app.page.getByText('Live', { exact: true }).waitFor();
+}
+
+export async function openModeration(app: AppDriver): Promise<void> {
+  await app.openTab('Profile');
+  await app.pressButton('Settings');
+  await app.pressButton('Moderation');
+}
