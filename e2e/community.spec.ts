@@ -155,14 +155,29 @@ test('stores one comment when its response is lost and it is retried', async ({
   await expect(page.getByText('What a signing.')).toHaveCount(1);
 });
 
-test('scrolls a long thread to the sent comment', async ({ app, page, server }) => {
+async function openLongThread(app: AppDriver, server: DevServer) {
   const member = await createMember(server);
   const post = await createPost(server, member);
   for (let index = 0; index < 25; index++) {
     await createComment(server, member, { targetId: post.id, text: `Comment ${index}` });
   }
   await openSignedIn(app, member, `/posts/${post.id}`);
-  await page.getByRole('heading', { name: '25 comments' }).waitFor();
+  await app.page.getByRole('heading', { name: '25 comments' }).waitFor();
+  await waitUntilLive(app);
+  return post;
+}
+
+test('offers to scroll to a live comment that is off screen', async ({ app, page, server }) => {
+  const post = await openLongThread(app, server);
+  await createComment(server, await createMember(server), { targetId: post.id, text: 'Just in.' });
+
+  await app.pressButton('New comments');
+
+  await expect(page.getByText('Just in.')).toBeInViewport({ ratio: 1 });
+});
+
+test('scrolls a long thread to the sent comment', async ({ app, page, server }) => {
+  await openLongThread(app, server);
 
   await sendComment(app, 'The last word.');
 

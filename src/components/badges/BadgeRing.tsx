@@ -7,7 +7,7 @@ import Svg, { Circle } from 'react-native-svg';
 import type { Badge, BadgeRule } from '../../api';
 import { colors, type ColorName } from '../../styles';
 import { getBadgeCompletion } from '../../utils/community/badges';
-import { Icon, type IconComponent } from '../ui';
+import { AppText, Icon, type IconComponent } from '../ui';
 
 export const BADGE_APPEARANCES: Record<BadgeRule, { icon: IconComponent; color: ColorName }> = {
   posts: { icon: PenLine, color: 'brand' },
@@ -18,7 +18,7 @@ export const BADGE_APPEARANCES: Record<BadgeRule, { icon: IconComponent; color: 
 
 const STROKE_WIDTH = 3;
 
-/** A badge's icon inside a ring that shows its progress. */
+/** A badge's icon inside a ring that shows its progress. A higher tier carries its threshold. */
 export function BadgeRing({ badge, size }: { badge: Badge; size: number }) {
   const { icon, color } = BADGE_APPEARANCES[badge.rule];
   const completion = getBadgeCompletion(badge);
@@ -48,12 +48,29 @@ export function BadgeRing({ badge, size }: { badge: Badge; size: number }) {
         )}
       </Svg>
       <View style={styles.icon}>
-        <Icon icon={icon} size={size * 0.43} color={badge.awardedAt ? color : 'textMuted'} />
+        <Icon icon={icon} size={size * 0.43} color={badge.awardedAt ? color : 'textMuted'} />{' '}
       </View>
+      {badge.threshold > 1 && (
+        <View style={styles.tierRow}>
+          <AppText
+            allowFontScaling={false}
+            weight="bold"
+            color={badge.awardedAt ? 'onPrimary' : 'text'}
+            style={[
+              styles.tier,
+              { backgroundColor: colors[badge.awardedAt ? color : 'controlSelected'] },
+            ]}
+          >
+            {badge.threshold}
+          </AppText>
+        </View>
+      )}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   icon: { ...StyleSheet.absoluteFill, alignItems: 'center', justifyContent: 'center' },
+  tierRow: { position: 'absolute', left: 0, right: 0, bottom: -4, alignItems: 'center' },
+  tier: { overflow: 'hidden', paddingHorizontal: 5, borderRadius: 7, fontSize: 10, lineHeight: 14 },
 });

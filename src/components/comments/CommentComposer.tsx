@@ -27,6 +27,7 @@ export function CommentComposer({ target, isClosed, onSubmit }: CommentComposerP
   const { mutate: sendComment } = useSendComment();
   const length = countCodePoints(text.trim());
   const isTooLong = length > MAX_COMMENT_LENGTH;
+  const disabledPlaceholder = isClosed ? 'Comments are closed' : 'Commenting is paused';
   const canSend = isEnabled && length > 0 && !isTooLong;
 
   function sendDraft() {
@@ -53,7 +54,7 @@ export function CommentComposer({ target, isClosed, onSubmit }: CommentComposerP
         <AppTextInput
           accessibilityLabel="Add a comment"
           aria-disabled={!isEnabled}
-          placeholder={isClosed ? 'Comments are closed' : 'Add a comment'}
+          placeholder={isEnabled ? 'Add a comment' : disabledPlaceholder}
           value={text}
           onChangeText={newText => setCommentDraft(target, newText)}
           editable={isEnabled}
@@ -88,12 +89,14 @@ const styles = StyleSheet.create({
     minHeight: sizes.touchTarget,
     maxHeight: 124,
     paddingHorizontal: spacing.gutter,
-    paddingTop: spacing.md,
-    paddingBottom: spacing.md,
+    paddingTop: 11,
+    paddingBottom: 11,
+    borderWidth: 1,
+    borderColor: colors.surfaceRaised,
     borderRadius: sizes.touchTarget / 2,
     backgroundColor: colors.surfaceRaised,
   },
-  disabledInput: { opacity: 0.55 },
+  disabledInput: { color: colors.textMuted, backgroundColor: colors.transparent },
   sendButton: { backgroundColor: colors.primary },
   disabledSendButton: { backgroundColor: colors.control },
 });

@@ -71,7 +71,7 @@ export function CommentThread({
           ListHeaderComponent={
             <>
               {header}
-              <CommentsHeader query={query} isLive={isLive} />
+              <CommentsHeader query={query} isLive={isLive && !isClosed} />
               {!query.data?.comments.length && <CommentsPlaceholder query={query} />}
             </>
           }

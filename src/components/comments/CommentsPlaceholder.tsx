@@ -1,13 +1,13 @@
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
-import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { describeError } from '../../api';
 import type { useComments } from '../../hooks/community/useComments';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { radii, spacing } from '../../styles';
+import { CompactEmptyState } from '../community/CompactEmptyState';
 import { AVATAR_SIZE } from '../community/MemberAvatar';
-import { AppText, Icon, Skeleton, SkeletonBlock, TextButton, type IconComponent } from '../ui';
+import { Skeleton, SkeletonBlock } from '../ui';
 
 const SKELETON_BUBBLE_WIDTHS = ['72%', '54%', '64%'] as const;
 
@@ -29,12 +29,16 @@ export function CommentsPlaceholder({ query }: { query: ReturnType<typeof useCom
   }
   if (query.data) {
     return (
-      <Message icon={MessageCircle} title="No comments yet" hint="Be the first to have your say." />
+      <CompactEmptyState
+        icon={MessageCircle}
+        title="No comments yet"
+        hint="Be the first to have your say."
+      />
     );
   }
   if (!isOnline) {
     return (
-      <Message
+      <CompactEmptyState
         icon={CloudOff}
         title="Comments need a connection"
         hint="They load when you're back online."
@@ -42,41 +46,16 @@ export function CommentsPlaceholder({ query }: { query: ReturnType<typeof useCom
     );
   }
   return (
-    <Message
+    <CompactEmptyState
       icon={CloudOff}
       title="Couldn't load comments"
       hint={describeError(query.error).message}
-    >
-      <TextButton label="Try again" weight="semiBold" onPress={query.refetch} />
-    </Message>
-  );
-}
-
-interface MessageProps {
-  icon: IconComponent;
-  title: string;
-  hint: string;
-  children?: ReactNode;
-}
-
-function Message({ icon, title, hint, children }: MessageProps) {
-  return (
-    <View style={styles.message}>
-      <Icon icon={icon} size={28} color="textMuted" strokeWidth={1.6} />
-      <AppText variant="headline" align="center" style={styles.title}>
-        {title}
-      </AppText>
-      <AppText variant="bodySmall" color="textMuted" align="center">
-        {hint}
-      </AppText>
-      {children}
-    </View>
+      action={{ label: 'Try again', onPress: query.refetch }}
+    />
   );
 }
 
 const styles = StyleSheet.create({
   skeleton: { gap: spacing.gap, paddingHorizontal: spacing.gutter, paddingBottom: spacing.gap },
   skeletonRow: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.sm },
-  message: { alignItems: 'center', gap: 2, padding: spacing.lg },
-  title: { marginTop: spacing.sm },
 });

@@ -21,7 +21,7 @@ export function MemberActivityList({ header }: { header: ReactNode }) {
             <SectionHeader title="Your posts" />
           </>
         }
-        emptyState={<NoPostsState />}
+        emptyState={<NoPostsState isCompact />}
         onRefresh={refetch}
       />
     </>

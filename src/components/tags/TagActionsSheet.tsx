@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import Newspaper from 'lucide-react-native/icons/newspaper';
 import Plus from 'lucide-react-native/icons/plus';
 import Trash from 'lucide-react-native/icons/trash';
+import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import type { Tag } from '../../api';
@@ -71,6 +72,7 @@ export function TagActionsSheet({ clusterId, tag, onClose }: TagActionsSheetProp
           onPress={() => setIsConfirmingRemoval(true)}
         />
       )}
+      <SheetRow label="Close" icon={X} onPress={onClose} />
     </BottomSheet>
   );
 }

@@ -1,8 +1,8 @@
 import type { InfiniteData, QueryClient, QueryKey } from '@tanstack/react-query';
-import type { Comment, CommentPage, Post, PostPage } from '../../api';
+import type { Comment, CommentPage, Post } from '../../api';
 import { selectSavedPost, useSavedItemsStore } from '../../store/savedItemsStore';
-import type { CommentTarget } from '../../utils/community/content';
-import { flattenPages, mapPageItems } from '../../utils/community/pages';
+import type { CommentTarget, Content } from '../../utils/community/content';
+import { flattenPages, type Page } from '../../api/pages';
 import { communityKeys } from './queryKeys';
 
 /** Resolves when the requests in flight under `queryKey` have settled. Starts none. */
@@ -35,44 +35,58 @@ async function updateQueries<Data>(
   }
 }
 
-function updatePostLists(
+function updateItems<Item>(
   queryClient: QueryClient,
   queryKey: QueryKey,
-  updatePosts: (posts: Post[], pageIndex: number) => Post[],
+  update: (items: Item[], pageIndex: number) => Item[],
 ) {
-  updateQueries<InfiniteData<PostPage>>(queryClient, queryKey, data =>
-    mapPageItems(data, updatePosts),
-  );
+  updateQueries<InfiniteData<Page<Item>>>(queryClient, queryKey, data => ({
+    ...data,
+    pages: data.pages.map((page, index) => ({ ...page, items: update(page.items, index) })),
+  }));
 }
 
-function omitItem<Item extends { id: string }>(items: Item[], itemId: string): Item[] {
-  return items.filter(({ id }) => id !== itemId);
+function removeItem(queryClient: QueryClient, queryKey: QueryKey, itemId: string) {
+  updateItems<Content>(queryClient, queryKey, items => items.filter(({ id }) => id !== itemId));
 }
 
-/** Returns a page updater that moves `item` to the start of the first page. */
-function createPrepender<Item extends { id: string }>(item: Item) {
-  return (items: Item[], pageIndex: number) =>
-    pageIndex === 0 ? [item, ...omitItem(items, item.id)] : omitItem(items, item.id);
+function prependItem(queryClient: QueryClient, queryKey: QueryKey, item: Content) {
+  updateItems<Content>(queryClient, queryKey, (items, pageIndex) => {
+    const otherItems = items.filter(({ id }) => id !== item.id);
+    return pageIndex === 0 ? [item, ...otherItems] : otherItems;
+  });
+  // A list that failed to load has no page to hold the item.
+  queryClient.refetchQueries({ queryKey, predicate: query => query.state.data === undefined });
+}
+
+function findItem<Item extends Content>(
+  queryClient: QueryClient,
+  queryKey: QueryKey,
+  itemId: string,
+) {
+  return queryClient
+    .getQueriesData<InfiniteData<Page<Item>>>({ queryKey })
+    .flatMap(([, data]) => (data ? flattenPages(data) : []))
+    .find(({ id }) => id === itemId);
 }
 
 /** Returns the copy of a post that a list or Read Later holds. */
 export function findCachedPost(queryClient: QueryClient, postId: string): Post | undefined {
-  const listedPost = queryClient
-    .getQueriesData<InfiniteData<PostPage>>({ queryKey: communityKeys.postLists })
-    .flatMap(([, data]) => (data ? flattenPages(data) : []))
-    .find(post => post.id === postId);
-  return listedPost ?? selectSavedPost(useSavedItemsStore.getState(), postId);
+  return (
+    findItem<Post>(queryClient, communityKeys.postLists, postId) ??
+    selectSavedPost(useSavedItemsStore.getState(), postId)
+  );
 }
 
 export function addCachedPost(queryClient: QueryClient, post: Post) {
-  updatePostLists(queryClient, communityKeys.postList('newest'), createPrepender(post));
-  updatePostLists(queryClient, communityKeys.postList('own'), createPrepender(post));
+  prependItem(queryClient, communityKeys.postList('newest'), post);
+  prependItem(queryClient, communityKeys.postList('own'), post);
 }
 
 type UpdatePost = (post: Post) => Post;
 
 export function updateListedPost(queryClient: QueryClient, postId: string, update: UpdatePost) {
-  updatePostLists(queryClient, communityKeys.postLists, posts =>
+  updateItems<Post>(queryClient, communityKeys.postLists, posts =>
     posts.map(post => (post.id === postId ? update(post) : post)),
   );
 }
@@ -84,15 +98,21 @@ export function updateCachedPost(queryClient: QueryClient, postId: string, updat
 
 /** Removes a post from the lists and from this device's Read Later; sync returns a restored one. */
 export function removeCachedPost(queryClient: QueryClient, postId: string) {
-  updatePostLists(queryClient, communityKeys.postLists, posts => omitItem(posts, postId));
+  removeItem(queryClient, communityKeys.postLists, postId);
   const { items, replaceItems } = useSavedItemsStore.getState();
   replaceItems(items.filter(item => item.itemType !== 'post' || item.itemId !== postId));
 }
 
+export function findCachedComment(
+  queryClient: QueryClient,
+  target: CommentTarget,
+  commentId: string,
+) {
+  return findItem<Comment>(queryClient, communityKeys.comments(target), commentId);
+}
+
 export function addCachedComment(queryClient: QueryClient, comment: Comment) {
-  updateQueries<InfiniteData<CommentPage>>(queryClient, communityKeys.comments(comment), data =>
-    mapPageItems(data, createPrepender(comment)),
-  );
+  prependItem(queryClient, communityKeys.comments(comment), comment);
 }
 
 export function removeCachedComment(
@@ -100,18 +120,7 @@ export function removeCachedComment(
   target: CommentTarget,
   commentId: string,
 ) {
-  updateQueries<InfiniteData<CommentPage>>(queryClient, communityKeys.comments(target), data =>
-    mapPageItems(data, comments => omitItem(comments, commentId)),
-  );
-}
-
-export function findCachedComment(
-  queryClient: QueryClient,
-  target: CommentTarget,
-  commentId: string,
-): Comment | undefined {
-  const data = queryClient.getQueryData<InfiniteData<CommentPage>>(communityKeys.comments(target));
-  return data && flattenPages(data).find(({ id }) => id === commentId);
+  removeItem(queryClient, communityKeys.comments(target), commentId);
 }
 
 export function setCachedCommentCount(

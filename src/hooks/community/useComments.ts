@@ -16,7 +16,7 @@ import {
 import { useDraftsStore, type UnsentComment } from '../../store/draftsStore';
 import { showToast } from '../../store/toastStore';
 import { getRoom, type CommentTarget } from '../../utils/community/content';
-import { CURSOR_PAGING, flattenPages } from '../../utils/community/pages';
+import { CURSOR_PAGING, flattenPages } from '../../api/pages';
 import { addCachedComment, removeCachedComment, setCachedCommentCount } from './cache';
 import {
   getErrorMessage,
@@ -84,11 +84,6 @@ export function useSendComment() {
       setCachedCommentCount(queryClient, comment, commentCount);
       removeUnsentComment(comment.id);
       recordContribution(queryClient, awardedBadges);
-      // A thread that failed to load has no page to hold the comment.
-      queryClient.refetchQueries({
-        queryKey: communityKeys.comments(comment),
-        predicate: query => query.state.data === undefined,
-      });
     },
     onError: (error, { id }) => {
       markCommentFailed(id, getErrorMessage(error));

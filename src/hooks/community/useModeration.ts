@@ -15,7 +15,7 @@ import {
   type ReportInput,
 } from '../../api';
 import { showToast } from '../../store/toastStore';
-import { CURSOR_PAGING } from '../../utils/community/pages';
+import { CURSOR_PAGING } from '../../api/pages';
 import { showMutationError } from './mutationEffects';
 import { communityKeys } from './queryKeys';
 

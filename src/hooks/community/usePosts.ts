@@ -20,7 +20,7 @@ import {
 import { useDraftsStore } from '../../store/draftsStore';
 import { useSavedItemsStore } from '../../store/savedItemsStore';
 import { showToast } from '../../store/toastStore';
-import { CURSOR_PAGING, flattenPages } from '../../utils/community/pages';
+import { CURSOR_PAGING, flattenPages } from '../../api/pages';
 import { addCachedPost, findCachedPost, removeCachedPost, updateListedPost } from './cache';
 import { recordContribution, recordSuspension, showMutationError } from './mutationEffects';
 import { communityKeys } from './queryKeys';
@@ -40,29 +40,41 @@ export function usePostList(list: PostSort | 'own') {
   });
 }
 
+/** Resolves to null for a deleted or hidden post (404), and for a link with a malformed id (400). */
+async function fetchAvailablePost(postId: string, signal: AbortSignal): Promise<Post | null> {
+  try {
+    return await getPost(postId, { signal });
+  } catch (error) {
+    const { status } = describeError(error);
+    if (status === 404 || status === 400) {
+      return null;
+    }
+    throw error;
+  }
+}
+
 /** Until the server answers, `post` is the copy that a list or Read Later holds. */
 export function usePost(postId: string) {
   const queryClient = useQueryClient();
   const { data, error, refetch } = useQuery({
     queryKey: communityKeys.post(postId),
-    queryFn: ({ signal }) => getPost(postId, { signal }),
+    queryFn: ({ signal }) => fetchAvailablePost(postId, signal),
     staleTime: 0,
+    // A result kept after the screen closes would overwrite a newer listed copy when it reopens.
+    gcTime: 0,
   });
-  const { status } = describeError(error);
-  // A link with a malformed id is answered with 400.
-  const isUnavailable = status === 404 || status === 400;
 
   useEffect(() => {
-    if (isUnavailable) {
+    if (data === null) {
       removeCachedPost(queryClient, postId);
     } else if (data) {
       updateListedPost(queryClient, postId, () => data);
       useSavedItemsStore.getState().refreshPost(data);
     }
-  }, [queryClient, postId, data, isUnavailable]);
+  }, [queryClient, postId, data]);
 
-  const post = isUnavailable ? undefined : (data ?? findCachedPost(queryClient, postId));
-  return { post, isUnavailable, error, refetch };
+  const post = data === undefined ? findCachedPost(queryClient, postId) : data;
+  return { post, isUnavailable: data === null, error, refetch };
 }
 
 export function useCreatePost() {

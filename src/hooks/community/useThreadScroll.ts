@@ -20,6 +20,7 @@ export function useThreadScroll(rows: CommentRow[]) {
     rows.length > 0;
 
   const scrollToEnd = useCallback(() => {
+    setUnseenCommentId(undefined);
     listRef.current?.scrollToEnd({ animated: true });
   }, []);
 

@@ -45,7 +45,7 @@ export function PostDetailScreen({ navigation, route }: RootScreenProps<'PostDet
         {error && !isUnavailable && (
           <LoadErrorState title="Couldn't load this post" query={{ error, refetch }} />
         )}
-        {!error && <PostSkeleton rowCount={1} />}
+        {!error && !isUnavailable && <PostSkeleton rowCount={1} />}
       </Screen>
     );
   }

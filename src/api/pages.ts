@@ -1,6 +1,6 @@
 import type { InfiniteData } from '@tanstack/react-query';
 
-interface Page<Item> {
+export interface Page<Item> {
   items: Item[];
   nextCursor: string | null;
 }
@@ -16,12 +16,3 @@ export function flattenPages<Item extends { id: string }>(data: InfiniteData<Pag
   return [...new Map(items.map(item => [item.id, item])).values()];
 }
 
-export function mapPageItems<PageType extends Page<unknown>>(
-  data: InfiniteData<PageType>,
-  updateItems: (items: PageType['items'], pageIndex: number) => PageType['items'],
-): InfiniteData<PageType> {
-  return {
-    ...data,
-    pages: data.pages.map((page, index) => ({ ...page, items: updateItems(page.items, index) })),
-  };
-}
