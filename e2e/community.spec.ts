@@ -184,6 +184,15 @@ test('scrolls a long thread to the sent comment', async ({ app, page, server }) 
   await expect(page.getByText('The last word.')).toBeInViewport({ ratio: 1 });
 });
 
+test('scrolls a long thread to the Retry button of a failed comment', async ({ app, page, server }) => {
+await openLongThread(app, server);
+await page.route('**/v1/comments', route => route.abort());
+
+await sendComment(app, 'The last word.');
+
+await expect(page.getByRole('button', { name: 'Retry' })).toBeInViewport({ ratio: 1 });
+});
+
 test("shows a story's new comment count on its card", async ({ app, page, server }) => {
   const { playerName } = await server.publishDeal();
   await openSignedIn(app, await createMember(server));

@@ -21,7 +21,7 @@ describe('selectFeaturedBadges', () => {
     expect(selectNames(badges)).toEqual(['Regular', 'Columnist']);
   });
 
-  it('selects the two latest earned badges and the next one', () => {
+  it('puts the next badge after the two latest earned ones', () => {
     const badges = [
       buildBadge({ name: 'Oldest', awardedAt: getTimeMinutesAgo(3) }),
       buildBadge({ name: 'Latest', awardedAt: getTimeMinutesAgo(1) }),
@@ -29,7 +29,7 @@ describe('selectFeaturedBadges', () => {
       buildBadge({ name: 'Next' }),
     ];
 
-    expect(selectNames(badges)).toEqual(['Latest', 'Earlier', 'Next']);
+    expect(selectNames(badges)).toEqual(['Latest', 'Earlier', 'Next', 'Oldest']);
   });
 });
 

@@ -9,7 +9,7 @@ import {
   sendComment,
   waitUntilLive,
 } from '../support/community';
-import { test } from '../support/fixtures';
+import { expect, test } from '../support/fixtures';
 import { createMember, createSession, openSignedIn } from '../support/members';
 
 const SAMPLE_MEMBER_EMAIL = 'nia@example.com';
@@ -31,7 +31,7 @@ test('Community and Post Detail', async ({ app, page, server }) => {
   await app.captureScreenshot('post-options');
   await app.pressButton('Report post');
   await app.captureScreenshot('post-report');
-  await page.keyboard.press('Escape');
+  await page.touchscreen.tap(10, 10);
   await app.setOffline(true);
   await app.captureScreenshot('post-offline');
   await app.pressButton('Back');
@@ -43,7 +43,7 @@ test('Community and Post Detail', async ({ app, page, server }) => {
   await app.captureScreenshot('post-story');
   await page.route('**/v1/comments', route => route.abort());
   await sendComment(app, 'And if the buyer is relegated?');
-  await page.getByText('Not sent').waitFor();
+  await expect(page.getByRole('button', { name: 'Retry' })).toBeInViewport({ ratio: 1 });
   await app.captureScreenshot('post-comment-failed');
 });
 

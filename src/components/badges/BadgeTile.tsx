@@ -32,14 +32,14 @@ export function BadgeTile({ badge, onPress }: { badge: Badge; onPress: () => voi
 
 const styles = StyleSheet.create({
   tile: {
-    flex: 1,
+    minWidth: 106,
     alignItems: 'center',
-    paddingHorizontal: 2,
+    paddingHorizontal: spacing.sm,
     paddingVertical: spacing.row,
     borderWidth: 1,
     borderColor: colors.border,
     borderRadius: radii.panel,
     backgroundColor: colors.surface,
   },
-  name: { marginTop: 6 },
+  name: { marginTop: spacing.sm },
 });

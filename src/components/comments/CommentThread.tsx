@@ -57,7 +57,7 @@ export function CommentThread({
       <ContributionNotice />
       <View style={styles.thread}>
         <FlashList
-          ref={scroll.listRef}
+          {...scroll.listProps}
           data={rows}
           renderItem={renderRow}
           keyExtractor={row => row.comment.id}
@@ -67,7 +67,6 @@ export function CommentThread({
           refreshControl={refreshControl}
           onScroll={onScroll}
           onScrollBeginDrag={Keyboard.dismiss}
-          onViewableItemsChanged={scroll.markRowsSeen}
           ListHeaderComponent={
             <>
               {header}

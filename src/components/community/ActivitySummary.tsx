@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useMemberActivity } from '../../hooks/community/useMemberActivity';
 import { colors, MAX_COMPACT_FONT_SCALE, radii, spacing } from '../../styles';
 import { selectFeaturedBadges } from '../../utils/community/badges';
@@ -48,11 +48,11 @@ export function ActivitySummary() {
           />
         }
       />
-      <View style={styles.badges}>
+      <ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerStyle={styles.badges}>
         {selectFeaturedBadges(activity.badges).map(badge => (
           <BadgeTile key={badge.id} badge={badge} onPress={() => navigation.navigate('Badges')} />
         ))}
-      </View>
+</ScrollView>
     </>
   );
 }
@@ -78,5 +78,5 @@ const styles = StyleSheet.create({
     backgroundColor: colors.surface,
   },
   count: { flex: 1, alignItems: 'center' },
-  badges: { flexDirection: 'row', gap: spacing.gap, paddingHorizontal: spacing.gutter },
+  badges: { gap: spacing.gap, paddingHorizontal: spacing.gutter },
 });

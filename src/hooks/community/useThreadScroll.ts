@@ -9,18 +9,15 @@ const UNSEEN_DELAY_MS = 600;
 /** Scrolls to the member's own new comment, and tracks whether a live one is still off screen. */
 export function useThreadScroll(rows: CommentRow[]) {
   const listRef = useRef<FlashListRef<CommentRow>>(null);
-  const [submittedCommentId, setSubmittedCommentId] = useState<string>();
-  const [unseenCommentId, setUnseenCommentId] = useState<string>();
-  const lastCommentId = rows.at(-1)?.comment.id;
-  const isLastCommentUnseen =
-    lastCommentId === unseenCommentId && lastCommentId !== submittedCommentId;
-  const hasUnseenComment =
-    useDebouncedValue(isLastCommentUnseen, UNSEEN_DELAY_MS) &&
-    isLastCommentUnseen &&
-    rows.length > 0;
+  const [submittedCommentId, setSubmittedCommentId] = useState<string | null>(null);
+  const [unseenCommentId, setUnseenCommentId] = useState<string | null>(null);
+  const lastRow = rows.at(-1);
+  const isLastRowOwn = lastRow?.comment.id === submittedCommentId;
+  const isLastRowUnseen = lastRow?.comment.id === unseenCommentId && !isLastRowOwn;
+  const hasUnseenComment = useDebouncedValue(isLastRowUnseen, UNSEEN_DELAY_MS) && isLastRowUnseen;
 
   const scrollToEnd = useCallback(() => {
-    setUnseenCommentId(undefined);
+    setUnseenCommentId(null);
     listRef.current?.scrollToEnd({ animated: true });
   }, []);
 
@@ -31,17 +28,23 @@ export function useThreadScroll(rows: CommentRow[]) {
   }, [submittedCommentId, scrollToEnd]);
 
   const markRowsSeen = useCallback(
-    ({ viewableItems }: { viewableItems: ViewToken<CommentRow>[] }) => {
-      setUnseenCommentId(id => (viewableItems.some(({ key }) => key === id) ? undefined : id));
-    },
+    ({ viewableItems }: { viewableItems: ViewToken<CommentRow>[] }) =>
+      setUnseenCommentId(id => (viewableItems.some(({ key }) => key === id) ? null : id)),
     [],
   );
 
+  /** A failed comment grows by its error and buttons, which would end up below the viewport. */
+  function revealFailedComment() {
+    if (isLastRowOwn && lastRow.type === 'unsent' && lastRow.comment.errorMessage) {
+      setSubmittedCommentId(null);
+      scrollToEnd();
+    }
+  }
+
   return {
-    listRef,
+    listProps: { ref: listRef, onViewableItemsChanged: markRowsSeen, onContentSizeChange: revealFailedComment },
     hasUnseenComment,
     scrollToEnd,
-    markRowsSeen,
     setSubmittedCommentId,
     setUnseenCommentId,
   };

@@ -1,6 +1,7 @@
 import type { Badge } from '../../api';
 
-const FEATURED_BADGE_COUNT = 3;
+/** Three tiles fit on screen, and the third shows the progress toward the next badge. */
+const LEADING_EARNED_COUNT = 2;
 
 /** From 0 to 1. An earned badge stays complete when the content that earned it is deleted. */
 export function getBadgeCompletion({ awardedAt, progress, threshold }: Badge): number {
@@ -12,8 +13,8 @@ export function describeBadgeProgress({ awardedAt, progress, threshold }: Badge)
 }
 
 /**
- * Selects the badges for Profile: the latest earned ones, then the next tiers nearest completion.
- * `badges` lists each rule's tiers by ascending threshold.
+ * Selects the badges for Profile: the earned ones, latest first, and the next tier of each rule,
+ * nearest completion first. `badges` lists each rule's tiers by ascending threshold.
  */
 export function selectFeaturedBadges(badges: Badge[]): Badge[] {
   const getAwardTime = (badge: Badge) => Date.parse(badge.awardedAt ?? '');
@@ -24,6 +25,10 @@ export function selectFeaturedBadges(badges: Badge[]): Badge[] {
     .filter(badge => badge === badges.find(tier => tier.rule === badge.rule && !tier.awardedAt))
     .sort((first, second) => getBadgeCompletion(second) - getBadgeCompletion(first));
 
-  const maxEarnedCount = FEATURED_BADGE_COUNT - Math.min(nextBadges.length, 1);
-  return [...earnedBadges.slice(0, maxEarnedCount), ...nextBadges].slice(0, FEATURED_BADGE_COUNT);
+  return [
+    ...earnedBadges.slice(0, LEADING_EARNED_COUNT),
+    ...nextBadges.slice(0, 1),
+    ...earnedBadges.slice(LEADING_EARNED_COUNT),
+    ...nextBadges.slice(1),
+  ];
 }
