@@ -4,6 +4,7 @@ import type { Comment, ModerationActionInput, Post, PostInput, Session } from '.
 import type { AppDriver } from './AppDriver';
 import { createPlayerName, type DevServer } from './DevServer';
 import { createSession } from './members';
+import { openSettings } from './reader';
 
 export const POLL_FIELDS: Partial<PostInput> = { type: 'poll', options: ['Bargain', 'Overpriced'] };
 
@@ -52,8 +53,12 @@ export async function waitUntilLive(app: AppDriver): Promise<void> {
   await app.page.getByText('Live', { exact: true }).waitFor();
 }
 
+export async function openCompose(app: AppDriver): Promise<void> {
+  await app.openTab('Community');
+  await app.pressButton('New post');
+}
+
 export async function openModeration(app: AppDriver): Promise<void> {
-  await app.openTab('Profile');
-  await app.pressButton('Settings');
+  await openSettings(app);
   await app.pressButton('Moderation');
 }

@@ -48,11 +48,15 @@ export function ActivitySummary() {
           />
         }
       />
-      <ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerStyle={styles.badges}>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        contentContainerStyle={styles.badges}
+      >
         {selectFeaturedBadges(activity.badges).map(badge => (
           <BadgeTile key={badge.id} badge={badge} onPress={() => navigation.navigate('Badges')} />
         ))}
-</ScrollView>
+      </ScrollView>
     </>
   );
 }

@@ -42,7 +42,11 @@ export function useThreadScroll(rows: CommentRow[]) {
   }
 
   return {
-    listProps: { ref: listRef, onViewableItemsChanged: markRowsSeen, onContentSizeChange: revealFailedComment },
+    listProps: {
+      ref: listRef,
+      onViewableItemsChanged: markRowsSeen,
+      onContentSizeChange: revealFailedComment,
+    },
     hasUnseenComment,
     scrollToEnd,
     setSubmittedCommentId,
