@@ -175,6 +175,18 @@ test('a segment keeps its scroll position', async ({ app, page }) => {
   await expect(adCard).toBeInViewport();
 });
 
+test('the feed keeps its scroll position behind Story Detail', async ({ app, page, server }) => {
+  const { playerName } = await server.publishDeal({ sourceCount: 2 });
+  await app.open();
+  const card = await app.scrollTo(app.getCard(playerName));
+  await card.click();
+  await expect(page.getByTestId('article-row')).toHaveCount(2);
+
+  await app.pressButton('Back');
+
+  await expect(card).toBeInViewport();
+});
+
 test('a tap on the Feed tab scrolls to the top', async ({ app, page }) => {
   await app.open();
   await app.scrollTo(page.getByTestId('ad-card').first());

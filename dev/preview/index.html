@@ -37,6 +37,11 @@
       textarea {
         field-sizing: content;
       }
+      /* A covered screen keeps its layout, as on a phone. Otherwise its list measures rows as empty. */
+      [aria-hidden='true'][style*='display: none'] {
+        display: flex !important;
+        visibility: hidden;
+      }
     </style>
   </head>
   <body>

@@ -11,6 +11,10 @@ test('feed segments', async ({ app, page }) => {
   await app.scrollTo(page.getByTestId('ad-card').first());
   await app.captureScreenshot('feed-ad');
 
+  await app.openTab('My Feed');
+  await expect(app.getCard('sources').first()).toBeVisible();
+  await app.captureScreenshot('feed-my-feed');
+
   await app.openTab('Done Deals');
   await expect(app.getCard('Done deal').nth(2)).toBeVisible();
   await app.captureScreenshot('feed-done-deals');

@@ -6,7 +6,7 @@ import {
   useQuery,
   useQueryClient,
 } from '@tanstack/react-query';
-import { useEffect, useEffectEvent, useMemo, useState, type RefObject } from 'react';
+import { useEffect, useEffectEvent, useMemo, useRef, useState, type RefObject } from 'react';
 import { getFeed, listClusters, type ClusterPage } from '../api';
 import {
   clusterKeys,
@@ -63,6 +63,9 @@ export function useFeed({ segment, topicIds, isActive, isScrolledRef }: FeedOpti
     staleTime: 'static',
     refetchInterval: FEED_POLL_INTERVAL_MS,
   });
+  // Pages that exist on mount were stored earlier, and are due. `dataUpdatedAt` cannot tell, because
+  // updating one cluster also advances it.
+  const lastRefreshTimeRef = useRef(list.data ? 0 : Date.now());
 
   async function showLatestPage() {
     const page = queryClient.getQueryData<ClusterPage | null>(latestPageKey);
@@ -71,6 +74,7 @@ export function useFeed({ segment, topicIds, isActive, isScrolledRef }: FeedOpti
       await queryClient.cancelQueries({ queryKey: listKey, exact: true });
       queryClient.setQueryData<ClusterPages>(listKey, { pages: [page], pageParams: [null] });
       queryClient.setQueryData(latestPageKey, null);
+      lastRefreshTimeRef.current = Date.now();
     }
   }
 
@@ -86,8 +90,7 @@ export function useFeed({ segment, topicIds, isActive, isScrolledRef }: FeedOpti
   }
 
   const refreshAutomatically = useEffectEvent(async (minAgeMs: number) => {
-    const state = queryClient.getQueryState(listKey);
-    const isDue = state && (state.isInvalidated || Date.now() - state.dataUpdatedAt >= minAgeMs);
+    const isDue = Date.now() - lastRefreshTimeRef.current >= minAgeMs;
     if (!list.isPending && isDue && onlineManager.isOnline() && focusManager.isFocused()) {
       setIsAutoRefreshing(true);
       await refreshFeed();

@@ -78,6 +78,8 @@ export function TabNavigator() {
 
 const styles = StyleSheet.create({
   label: {
+    // Overlaps the tab's padding, so that "Community" fits on a 320-point screen.
+    minWidth: 62,
     fontFamily: fonts.medium,
     fontWeight: 'normal',
     fontSize: 10,

@@ -48,8 +48,6 @@ function parseStoredFeed(json: string): PersistedClient {
   const storedClient: PersistedClient = JSON.parse(json);
   for (const { state } of storedClient.clientState.queries) {
     storedPagesSchema.parse(state.data);
-    // A restored feed is refreshed however recently it was stored.
-    state.isInvalidated = true;
   }
   return storedClient;
 }

@@ -10,7 +10,7 @@ import { SourceList } from './SourceList';
 import { StageBar } from './StageBar';
 
 /** Everything on Story Detail above the tags and comments. */
-export const ClusterOverview = memo(function ClusterOverview({
+export const ClusterOverview = memo(function ClusterOverviewContent({
   visibleCluster,
 }: {
   visibleCluster: VisibleCluster;

@@ -8,7 +8,7 @@ import { ArticleLink } from './ArticleLink';
 
 /** The reported fee, and the headline that set the stage. */
 export function DealFacts({ visibleCluster }: { visibleCluster: VisibleCluster }) {
-  const { cluster, fees, stageArticle } = visibleCluster;
+  const { cluster, fees, leadArticle, stageArticle } = visibleCluster;
   const hasStageArticle = cluster.stage !== null && stageArticle !== undefined;
   if (fees.length === 0 && !hasStageArticle) {
     return null;
@@ -33,9 +33,11 @@ export function DealFacts({ visibleCluster }: { visibleCluster: VisibleCluster }
           <AppText variant="caption" color="textMuted">
             {STAGE_LABELS[cluster.stage]}, according to {stageArticle.source.name}
           </AppText>
-          <AppText variant="bodySmall" color="textBody">
-            “{stageArticle.title}”
-          </AppText>
+          {stageArticle.title !== leadArticle.title && (
+            <AppText variant="bodySmall" color="textBody">
+              “{stageArticle.title}”
+            </AppText>
+          )}
         </ArticleLink>
       )}
     </View>

@@ -25,7 +25,10 @@ interface ClusterCardProps {
   layout: CardLayout;
 }
 
-export const ClusterCard = memo(function ClusterCard({ visibleCluster, layout }: ClusterCardProps) {
+export const ClusterCard = memo(function ClusterCardContent({
+  visibleCluster,
+  layout,
+}: ClusterCardProps) {
   const { cluster, leadArticle, imageUrl } = visibleCluster;
   const isSaved = useSavedItemsStore(state => selectIsSaved(state, 'cluster', cluster.id));
   const snapshot = useOpenedClustersStore(state => selectClusterSnapshot(state, cluster.id));

@@ -10,6 +10,7 @@ import type { ClusterRow } from '../../utils/clusterRows';
 import { Button } from '../ui';
 import { ClusterList } from './ClusterList';
 import { FeedEmptyState } from './FeedEmptyState';
+import { FollowTopicsNotice } from './FollowTopicsNotice';
 
 /** Up to this scroll offset the list counts as being at its top. */
 const TOP_OFFSET_TOLERANCE = 8;
@@ -41,24 +42,29 @@ export function FeedSegmentList({ segment, topicIds, isActive }: FeedSegmentList
         ref={listRef}
         variant="feed"
         query={feed.query}
+        header={segment === 'following' && !topicIds ? <FollowTopicsNotice /> : undefined}
         empty={<FeedEmptyState segment={segment} onRefresh={feed.query.refetch} />}
         scrollsToTop={isActive}
         onScroll={event => {
           isScrolledRef.current = event.nativeEvent.contentOffset.y > TOP_OFFSET_TOLERANCE;
         }}
       />
-      <View style={styles.overlay}>
-        {feed.isAutoRefreshing && (
-          <ActivityIndicator
-            accessibilityLabel="Refreshing"
-            color={colors.text}
-            style={styles.spinner}
-          />
-        )}
-        {!feed.isAutoRefreshing && feed.hasNewClusters && (
-          <Button label="New stories" icon={ArrowUp} size="small" onPress={showNewClusters} />
-        )}
-      </View>
+      {feed.isAutoRefreshing && (
+        <ActivityIndicator
+          accessibilityLabel="Refreshing"
+          color={colors.text}
+          style={styles.spinner}
+        />
+      )}
+      {!feed.isAutoRefreshing && feed.hasNewClusters && (
+        <Button
+          label="New stories"
+          icon={ArrowUp}
+          size="small"
+          onPress={showNewClusters}
+          style={styles.pill}
+        />
+      )}
     </View>
   );
 }
@@ -67,6 +73,13 @@ const styles = StyleSheet.create({
   active: { zIndex: 1 },
   // `display: 'none'` would reset the list's scroll position.
   inactive: { opacity: 0, pointerEvents: 'none' },
-  overlay: { position: 'absolute', top: spacing.sm, alignSelf: 'center' },
-  spinner: { padding: spacing.sm, borderRadius: radii.pill, backgroundColor: colors.controlActive },
+  pill: { position: 'absolute', top: spacing.sm, alignSelf: 'center' },
+  spinner: {
+    position: 'absolute',
+    top: spacing.sm,
+    right: spacing.gutter,
+    padding: spacing.sm,
+    borderRadius: radii.pill,
+    backgroundColor: colors.controlActive,
+  },
 });
