@@ -48,7 +48,7 @@ export function BadgeRing({ badge, size }: { badge: Badge; size: number }) {
         )}
       </Svg>
       <View style={styles.icon}>
-        <Icon icon={icon} size={size * 0.43} color={badge.awardedAt ? color : 'textMuted'} />{' '}
+        <Icon icon={icon} size={size * 0.43} color={badge.awardedAt ? color : 'textMuted'} />
       </View>
       {badge.threshold > 1 && (
         <View style={styles.tierRow}>

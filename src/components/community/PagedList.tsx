@@ -51,6 +51,7 @@ export function PagedList<Item>({
         contentContainerStyle={styles.content}
         maintainVisibleContentPosition={{ disabled: true }}
         refreshControl={refreshControl}
+        scrollEnabled={!query.isPending}
         onEndReached={() => loadNextPage(query)}
         ListHeaderComponent={header}
         ListEmptyComponent={renderPlaceholder()}
