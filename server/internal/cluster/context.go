@@ -11,20 +11,10 @@ func listReportKeys(report headline.Analysis) []string {
 	if report.Person.IsZero() {
 		return nil
 	}
-	keys := []string{report.Person.Key()}
-	// A renewal's club is no key, since any news of the person may name it.
-	if report.IsBuyerExplicit && !report.IsRenewal {
-		keys = slices.Concat(keys, listPersonClubKeys(report), listClubPairKeys(report))
+	if !report.IsBuyerExplicit {
+		return []string{report.Person.Surname}
 	}
-	return keys
-}
-
-func listPersonClubKeys(analysis headline.Analysis) []string {
-	var keys []string
-	for _, buyerID := range analysis.BuyerIDs {
-		keys = append(keys, analysis.Person.Surname+" to "+buyerID)
-	}
-	return keys
+	return append(listClubPairKeys(report), report.Person.Surname)
 }
 
 func listClubPairKeys(analysis headline.Analysis) []string {
@@ -52,27 +42,35 @@ func (index *Index) findReports(keys []string, article Article) []*posting {
 // followsReport reports whether a follow-up names the person and the buying club of a recent report.
 // The person alone is enough with a transfer hint, or for an unlisted person, who is rarely in other news.
 func (index *Index) followsReport(article Article) bool {
-	keys, person := listPersonClubKeys(article.Analysis), article.Analysis.Person
-	if article.Analysis.HasTransferHint || person.TopicID == "" && person.GivenName != "" {
-		keys = append(keys, person.Key())
-	}
-	return len(index.findReports(keys, article)) > 0
+	analysis := article.Analysis
+	isPersonEnough := analysis.HasTransferHint || analysis.Person.TopicID == "" && analysis.Person.GivenName != ""
+	return slices.ContainsFunc(index.findReports([]string{analysis.Person.Surname}, article), func(report *posting) bool {
+		cluster := report.cluster
+		return cluster.hasSamePerson(analysis) && (isPersonEnough || cluster.isMove() && cluster.sharesBuyer(analysis))
+	})
 }
 
-// identifyPerson finds the person of a teaser: that of an open cluster with one of its possible surnames and
-// clubs, or else the only person who was recently reported to move between its two clubs.
+// identifyPerson returns the article's person, completed or supplied by an open cluster that shares a club with it.
+// A teaser without a usable name is about the only person who was recently reported to move between its two clubs.
 func (index *Index) identifyPerson(article Article) headline.Person {
-	for _, surname := range article.Analysis.PossibleSurnames {
-		for _, candidate := range index.bySurname.findPostings(surname, article.PublishedAt) {
-			if candidate.cluster.acceptsArticle(article) && candidate.cluster.sharesClub(article.Analysis) {
-				return candidate.cluster.person
+	person, names := article.Analysis.Person, article.Analysis.PossibleSurnames
+	if !person.IsZero() && person.GivenName == "" && person.TopicID == "" {
+		names = []string{person.Surname}
+	}
+	for _, name := range names {
+		for _, cluster := range index.findOpenClusters(name, article) {
+			if cluster.sharesClub(article.Analysis) {
+				return cluster.person
 			}
 		}
 	}
+	if !person.IsZero() || !article.Analysis.IsBuyerExplicit {
+		return person
+	}
 	reports := index.findReports(listClubPairKeys(article.Analysis), article)
 	isAnotherDeal := func(report *posting) bool { return report.cluster != reports[0].cluster }
-	if len(reports) == 0 || !article.Analysis.IsBuyerExplicit || slices.ContainsFunc(reports, isAnotherDeal) {
-		return headline.Person{}
+	if len(reports) == 0 || slices.ContainsFunc(reports, isAnotherDeal) {
+		return person
 	}
 	return reports[0].cluster.person
 }

@@ -2,6 +2,7 @@ package cluster
 
 import (
 	"cmp"
+	"slices"
 	"strings"
 
 	"swoop/internal/headline"
@@ -15,11 +16,11 @@ const minTitleSimilarity = 0.5
 type Index struct {
 	clustersByID map[int64]*state
 	// byTitleWord has every title. A title about a person can only match the far fewer titles
-	// of the clusters in bySurname, and those in byTeaserWord, whose clusters had no person.
+	// of the clusters in byName, and those in byTeaserWord, whose clusters had no person.
 	byTitleWord  postingLists
 	byTeaserWord postingLists
-	// bySurname has one posting per cluster.
-	bySurname postingLists
+	// byName has one posting for the surname of each cluster's person, and one for the given name.
+	byName postingLists
 	// byDeal has a posting for each of listReportKeys of the articles that are not follow-ups.
 	byDeal        postingLists
 	indexedTitles map[clusterTitle]bool
@@ -46,7 +47,7 @@ func NewIndex() *Index {
 		clustersByID:  map[int64]*state{},
 		byTitleWord:   postingLists{},
 		byTeaserWord:  postingLists{},
-		bySurname:     postingLists{},
+		byName:        postingLists{},
 		byDeal:        postingLists{},
 		indexedTitles: map[clusterTitle]bool{},
 	}
@@ -59,11 +60,14 @@ func (index *Index) Add(clusterID int64, article Article) {
 		cluster = &state{id: clusterID}
 		index.clustersByID[clusterID] = cluster
 	}
-	previousSurname := cluster.person.Surname
+	previousPerson := cluster.person
 	cluster.addArticle(article)
 	added := &posting{publishedAt: article.PublishedAt.Unix(), cluster: cluster, titleWords: article.Analysis.TitleWords}
-	if cluster.person.Surname != previousSurname {
-		index.bySurname.insertPosting(cluster.person.Surname, added)
+	if cluster.person.Surname != previousPerson.Surname {
+		index.byName.insertPosting(cluster.person.Surname, added)
+	}
+	if cluster.person.GivenName != previousPerson.GivenName {
+		index.byName.insertPosting(cluster.person.GivenName, added)
 	}
 	if !article.Analysis.IsFollowUp {
 		for _, key := range listReportKeys(article.Analysis) {
@@ -85,13 +89,11 @@ func (index *Index) Add(clusterID int64, article Article) {
 
 // Match applies the title rule and then the same-deal rule. It doesn't change the index.
 func (index *Index) Match(article Article) Match {
+	article.Analysis.Person = index.identifyPerson(article)
 	if !article.Analysis.IsTransfer && !index.followsReport(article) {
 		return Match{}
 	}
 	article.Analysis.IsTransfer = true
-	if article.Analysis.Person.IsZero() {
-		article.Analysis.Person = index.identifyPerson(article)
-	}
 	cluster := index.matchByTitle(article)
 	if cluster == nil {
 		cluster = index.matchByDeal(article)
@@ -130,26 +132,37 @@ func (index *Index) findTitleCandidates(article Article) [][]*posting {
 		return index.byTitleWord.findRarestLists(analysis.TitleWords, article.PublishedAt)
 	}
 	lists := index.byTeaserWord.findRarestLists(analysis.TitleWords, article.PublishedAt)
-	for _, candidate := range index.bySurname.findPostings(analysis.Person.Surname, article.PublishedAt) {
-		lists = append(lists, candidate.cluster.titles)
+	for _, cluster := range index.findOpenClusters(analysis.Person.Surname, article) {
+		lists = append(lists, cluster.titles)
 	}
 	return lists
 }
 
-// matchByDeal returns the largest cluster about the same person that has no different buyer, or nil.
-// The oldest wins a tie.
+// matchByDeal returns the largest cluster about the same person that has the article's buyer, or else no different
+// buyer, or nil. The oldest wins a tie.
 func (index *Index) matchByDeal(article Article) *state {
-	var best *state
-	for _, candidate := range index.bySurname.findPostings(article.Analysis.Person.Surname, article.PublishedAt) {
-		cluster := candidate.cluster
-		if !cluster.acceptsArticle(article) || !cluster.hasSamePerson(article.Analysis) || cluster.hasDifferentBuyer(article.Analysis) {
-			continue
-		}
-		if best == nil || cmp.Or(best.articleCount-cluster.articleCount, compareAge(cluster, best)) < 0 {
-			best = cluster
+	analysis := article.Analysis
+	clusters := slices.DeleteFunc(index.findOpenClusters(analysis.Person.Surname, article), func(cluster *state) bool {
+		return !cluster.hasSamePerson(analysis) || cluster.hasDifferentBuyer(analysis)
+	})
+	if len(clusters) == 0 {
+		return nil
+	}
+	return clusters[max(slices.IndexFunc(clusters, func(cluster *state) bool { return cluster.sharesBuyer(analysis) }), 0)]
+}
+
+// findOpenClusters returns the clusters that accept article and whose person has the surname or given name, largest first.
+func (index *Index) findOpenClusters(name string, article Article) []*state {
+	var clusters []*state
+	for _, candidate := range index.byName.findPostings(name, article.PublishedAt) {
+		if candidate.cluster.acceptsArticle(article) {
+			clusters = append(clusters, candidate.cluster)
 		}
 	}
-	return best
+	slices.SortFunc(clusters, func(left, right *state) int {
+		return cmp.Or(right.articleCount-left.articleCount, compareAge(left, right))
+	})
+	return clusters
 }
 
 // compareAge orders clusters oldest first.

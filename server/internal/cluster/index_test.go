@@ -58,6 +58,9 @@ func TestMatchMergesOneStory(t *testing.T) {
 		"presumed buyer is the seller": {"Fulham make Quillfeather transfer decision", "Arsenal bid for Fulham's Quillfeather"},
 		"one of two listed buyers":     {"Inter and Juventus track Brankovic", "Inter submit opening offer for Napoli's Brankovic"},
 		"teaser with both clubs":       {"Arsenal in talks with Napoli over Brankovic", "Gunners make £40m bid for Napoli striker"},
+		"explicit buyer is the seller": {"Fulham decide not to sign Quillfeather permanently", "Arsenal bid for Fulham's Quillfeather"},
+		"third club without a stage":   {"Arsenal bid for Brankovic", "What Torino earn from the Brankovic transfer"},
+		"given name alone":             {"Arsenal bid for Ansel Quillfeather", "Arsenal hold fresh talks to sign Ansel"},
 		"similar titles":               {"Arsenal plan quiet transfer window", "Arsenal plan a very quiet January transfer window"},
 	} {
 		t.Run(name, func(t *testing.T) {
@@ -68,14 +71,15 @@ func TestMatchMergesOneStory(t *testing.T) {
 
 func TestMatchSeparatesDifferentStories(t *testing.T) {
 	for name, titles := range map[string][]string{
-		"two people, similar titles": {"Arsenal agree deal to sign Lille's Okonjo", "Arsenal agree deal to sign Lille's Quillfeather"},
-		"two buyers":                 {"Arsenal bid for Brankovic", "Chelsea open talks to sign Brankovic"},
-		"listed namesakes":           {"Arsenal bid for Samuel Okonjo", "Arsenal bid for Victor Okonjo"},
-		"unlisted namesakes":         {"Arsenal bid for Ansel Quillfeather", "Arsenal bid for Bertil Quillfeather"},
-		"surname with other clubs":   {"Arsenal bid for Quillfeather", "Quillfeather asks to leave Celtic"},
-		"round-up and deal":          {"Arsenal bid for Brankovic", "Arsenal bid for Brankovic - gossip"},
-		"move and new contract":      {"Arsenal bid for Brankovic", "Brankovic signs new contract"},
-		"only a derived league":      {"Arsenal plan quiet transfer window", "Chelsea plan quiet transfer window"},
+		"two people, similar titles":      {"Arsenal agree deal to sign Lille's Okonjo", "Arsenal agree deal to sign Lille's Quillfeather"},
+		"two buyers":                      {"Arsenal bid for Brankovic", "Chelsea open talks to sign Brankovic"},
+		"listed namesakes":                {"Arsenal bid for Samuel Okonjo", "Arsenal bid for Victor Okonjo"},
+		"unlisted namesakes":              {"Arsenal bid for Ansel Quillfeather", "Arsenal bid for Bertil Quillfeather"},
+		"surname with other clubs":        {"Arsenal bid for Quillfeather", "Quillfeather asks to leave Celtic"},
+		"round-up and deal":               {"Arsenal bid for Brankovic", "Arsenal bid for Brankovic - gossip"},
+		"move and new contract":           {"Arsenal bid for Brankovic", "Brankovic signs new contract"},
+		"move and contract at the seller": {"Arsenal bid for Napoli's Brankovic", "Brankovic signs new Napoli contract"},
+		"only a derived league":           {"Arsenal plan quiet transfer window", "Chelsea plan quiet transfer window"},
 	} {
 		t.Run(name, func(t *testing.T) {
 			assert.Equal(t, []int64{1, 2}, assignClusters(buildArticles(t, titles...)))
@@ -96,6 +100,14 @@ func TestMatchJoinsLargestClusterWhenNoBuyerIsNamed(t *testing.T) {
 		"Brankovic hands in transfer request")
 
 	assert.Equal(t, []int64{1, 2, 2, 2}, assignClusters(articles))
+}
+
+func TestMatchPrefersClusterOfNamedClubToLargerCluster(t *testing.T) {
+	articles := buildArticles(t,
+		"Arsenal bid for Brankovic", "Chelsea open talks to sign Brankovic", "Brankovic set for Chelsea medical",
+		"What the Brankovic transfer means for Arsenal")
+
+	assert.Equal(t, []int64{1, 2, 2, 1}, assignClusters(articles))
 }
 
 func TestMatchIdentifiesSlugWordFromOpenCluster(t *testing.T) {

@@ -18,12 +18,22 @@ var stageRanks = map[headline.Stage]int{
 	headline.StageConfirmed:   5,
 }
 
+// contradictingStages lists the later reports that cast doubt on a stage.
+// Publishers repeat rumours and agreements late, so those never contradict a confirmation.
+var contradictingStages = map[headline.Stage][]headline.Stage{
+	headline.StageAgreed:    {headline.StageRumour, headline.StageNegotiating},
+	headline.StageCancelled: {headline.StageNegotiating},
+	headline.StageConfirmed: {headline.StageNegotiating, headline.StageCancelled},
+}
+
 // reportsOtherDeal reports whether the article's stage may belong to a deal other than the cluster's.
-// A confirmation must name the cluster's buyer, unless both are about a new contract.
+// A departure is no deal. A confirmation must name the cluster's buyer, unless both are about a new contract.
 func (cluster *state) reportsOtherDeal(article Article) bool {
 	analysis := article.Analysis
 	switch {
-	case !cluster.hasBuyer() || slices.ContainsFunc(analysis.BuyerIDs, cluster.isBuyer):
+	case analysis.IsDeparture:
+		return true
+	case !cluster.hasBuyer() || cluster.sharesBuyer(analysis):
 		return false
 	case analysis.IsRenewal:
 		return 2*cluster.renewalCount <= cluster.articleCount
@@ -44,7 +54,7 @@ func deriveStage(articles []Article) (stage headline.Stage, articleID int64) {
 }
 
 // isCredible reports whether a second source gives the stage of articles[index], or fewer than two other sources
-// have since reported a lower stage. Rumours and agreements contradict nothing, because publishers repeat them late.
+// have since contradicted it.
 func isCredible(articles []Article, index int) bool {
 	report := articles[index]
 	isCorroborated := slices.ContainsFunc(articles, func(other Article) bool {
@@ -55,8 +65,7 @@ func isCredible(articles []Article, index int) bool {
 	}
 	var contradictingSourceIDs []string
 	for _, later := range articles[index+1:] {
-		isUnfinished := later.Analysis.Stage == headline.StageNegotiating || later.Analysis.Stage == headline.StageCancelled
-		if later.SourceID != report.SourceID && isUnfinished && stageRanks[later.Analysis.Stage] < stageRanks[report.Analysis.Stage] {
+		if later.SourceID != report.SourceID && slices.Contains(contradictingStages[report.Analysis.Stage], later.Analysis.Stage) {
 			contradictingSourceIDs = appendDistinct(contradictingSourceIDs, later.SourceID)
 		}
 	}

@@ -120,7 +120,7 @@ func (cluster *state) hasSamePerson(analysis headline.Analysis) bool {
 
 func (cluster *state) sharesClub(analysis headline.Analysis) bool {
 	return slices.ContainsFunc(analysis.Clubs, func(club headline.Club) bool { return cluster.clubs.getVotes(club) > 0 }) ||
-		slices.ContainsFunc(analysis.BuyerIDs, cluster.isBuyer)
+		cluster.sharesBuyer(analysis)
 }
 
 // sharesTopic ignores the leagues that are only derived from clubs.
@@ -135,17 +135,26 @@ func (cluster *state) hasBuyer() bool {
 	return maxVotes > 0
 }
 
+// isMove reports whether the buyer is known not to be the person's own club, which any news of the person may name.
+func (cluster *state) isMove() bool {
+	return cluster.renewalCount == 0 && (cluster.hasExplicitBuyer || len(cluster.buyers) > 1)
+}
+
 // isBuyer reports whether clubID has the most votes as the buyer, alone or in a tie.
 func (cluster *state) isBuyer(clubID string) bool {
 	_, maxVotes := cluster.buyers.findLeader()
 	return maxVotes > 0 && cluster.buyers.getVotes(clubID) == maxVotes
 }
 
-// isSeller reports whether the cluster's articles call clubID the seller. Against an article that only presumes
-// its buyer, it is enough that half of them name the club.
-func (cluster *state) isSeller(clubID string, analysis headline.Analysis) bool {
-	isOftenNamed := 2*cluster.clubs.getVotes(cluster.findClub(clubID)) >= cluster.articleCount
-	return cluster.buyers.getVotes(clubID) < 0 || isOftenNamed && !analysis.IsBuyerExplicit
+// sharesBuyer reports whether one of the article's buyers is the cluster's.
+func (cluster *state) sharesBuyer(analysis headline.Analysis) bool {
+	return slices.ContainsFunc(analysis.BuyerIDs, cluster.isBuyer)
+}
+
+// namesOtherBuyer reports whether the article names a buyer that the cluster doesn't know to be the seller.
+func (cluster *state) namesOtherBuyer(analysis headline.Analysis) bool {
+	return !cluster.sharesBuyer(analysis) &&
+		slices.ContainsFunc(analysis.BuyerIDs, func(clubID string) bool { return cluster.buyers.getVotes(clubID) >= 0 })
 }
 
 // findClub returns the zero Club if no article has clubID among its Clubs.
@@ -158,16 +167,19 @@ func (cluster *state) findClub(clubID string) headline.Club {
 	return headline.Club{}
 }
 
-// hasDifferentBuyer disregards a supposed buyer that the cluster knows to be the selling club.
-// A cluster whose buyer is only presumed agrees with any article that names that club.
 func (cluster *state) hasDifferentBuyer(analysis headline.Analysis) bool {
-	if analysis.IsRenewal && len(analysis.BuyerIDs) == 0 {
+	switch {
+	case cluster.sharesBuyer(analysis):
+		return false
+	case analysis.IsRenewal:
 		// A new contract is with the person's own club, even if the article doesn't name it.
 		return cluster.hasExplicitBuyer && cluster.renewalCount == 0
-	}
-	if !cluster.hasExplicitBuyer && cluster.sharesClub(analysis) {
+	case cluster.renewalCount == 0 && slices.ContainsFunc(analysis.SellerIDs, cluster.isBuyer):
+		// One side has mistaken the person's own club for the buyer.
+		return false
+	case !analysis.IsBuyerExplicit && analysis.Stage == "" && len(analysis.BuyerIDs)+len(analysis.SellerIDs) == 1:
+		// The only club of an article that reports no step of a deal is no evidence of a second buyer.
 		return false
 	}
-	namesBuyer := slices.ContainsFunc(analysis.BuyerIDs, func(clubID string) bool { return !cluster.isSeller(clubID, analysis) })
-	return cluster.hasBuyer() && namesBuyer && !slices.ContainsFunc(analysis.BuyerIDs, cluster.isBuyer)
+	return cluster.hasBuyer() && cluster.namesOtherBuyer(analysis)
 }

@@ -73,16 +73,20 @@ func TestSummarizeDerivesStage(t *testing.T) {
 		expectedStage     headline.Stage
 		expectedArticleID int64
 	}{
-		"no report has a stage":       {[]string{"Inside the Brankovic transfer"}, "", 0},
-		"first confirmation sets it":  {[]string{rumourTitle, agreedTitle, confirmedTitle, confirmedTitle}, headline.StageConfirmed, 3},
-		"late rumours":                {[]string{confirmedTitle, rumourTitle, rumourTitle}, headline.StageConfirmed, 1},
-		"late reports of agreement":   {[]string{confirmedTitle, agreedTitle, agreedTitle}, headline.StageConfirmed, 1},
-		"deal is called off":          {[]string{agreedTitle, cancelledTitle, rumourTitle}, headline.StageCancelled, 2},
-		"talks resume":                {[]string{cancelledTitle, negotiatingTitle}, headline.StageNegotiating, 2},
-		"lone report is contradicted": {[]string{confirmedTitle, negotiatingTitle, negotiatingTitle}, headline.StageNegotiating, 2},
-		"corroborated report stands":  {[]string{agreedTitle, agreedTitle, negotiatingTitle, negotiatingTitle}, headline.StageAgreed, 1},
-		"another club signs him":      {[]string{rumourTitle, rumourTitle, "Chelsea sign Brankovic"}, headline.StageRumour, 1},
-		"he signs a new contract":     {[]string{rumourTitle, "Brankovic signs new contract"}, headline.StageRumour, 1},
+		"no report has a stage":        {[]string{"Inside the Brankovic transfer"}, "", 0},
+		"first confirmation sets it":   {[]string{rumourTitle, agreedTitle, confirmedTitle, confirmedTitle}, headline.StageConfirmed, 3},
+		"late rumours":                 {[]string{confirmedTitle, rumourTitle, rumourTitle}, headline.StageConfirmed, 1},
+		"late reports of agreement":    {[]string{confirmedTitle, agreedTitle, agreedTitle}, headline.StageConfirmed, 1},
+		"deal is called off":           {[]string{agreedTitle, cancelledTitle, rumourTitle}, headline.StageCancelled, 2},
+		"talks resume":                 {[]string{cancelledTitle, negotiatingTitle}, headline.StageNegotiating, 2},
+		"lone report is contradicted":  {[]string{confirmedTitle, negotiatingTitle, negotiatingTitle}, headline.StageNegotiating, 2},
+		"corroborated report stands":   {[]string{agreedTitle, agreedTitle, negotiatingTitle, negotiatingTitle}, headline.StageAgreed, 1},
+		"lone agreement, then rumours": {[]string{agreedTitle, rumourTitle, rumourTitle}, headline.StageRumour, 2},
+		"sacking is no deal":           {[]string{"Fulham sack Quillfeather"}, "", 0},
+		"exit before a move":           {[]string{negotiatingTitle, "Napoli confirm Brankovic exit as Arsenal wait"}, headline.StageNegotiating, 1},
+		"appointment after a sacking":  {[]string{"Fulham appoint Hodgson after sacking Quillfeather"}, headline.StageConfirmed, 1},
+		"another club signs him":       {[]string{rumourTitle, rumourTitle, "Chelsea sign Brankovic"}, headline.StageRumour, 1},
+		"he signs a new contract":      {[]string{rumourTitle, "Brankovic signs new contract"}, headline.StageRumour, 1},
 	}
 	for name, testCase := range testCases {
 		t.Run(name, func(t *testing.T) {

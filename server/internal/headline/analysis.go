@@ -25,6 +25,8 @@ type Analysis struct {
 	HasTransferHint bool `json:"hasTransferHint,omitempty"`
 	// IsRenewal marks a new contract. The person's own club is then the buyer.
 	IsRenewal bool `json:"isRenewal,omitempty"`
+	// IsDeparture marks a sacking, resignation or release. Its Stage describes that event, which is not a deal.
+	IsDeparture bool `json:"isDeparture,omitempty"`
 	// IsRoundup marks gossip columns, live blogs and lists. They have no Person, Stage or Fee.
 	IsRoundup bool `json:"isRoundup,omitempty"`
 	// Person is the player or manager whose deal the article reports, or zero.

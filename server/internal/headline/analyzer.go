@@ -100,7 +100,7 @@ func (article *article) matchPatterns() {
 }
 
 func (article *article) describeDeal(analysis *Analysis, parties []*party) {
-	analysis.IsRenewal = article.isAboutRenewal()
+	analysis.IsRenewal, analysis.IsDeparture = article.isAboutRenewal(), article.isAboutDeparture()
 	analysis.BuyerIDs, analysis.IsBuyerExplicit = article.chooseBuyerIDs(parties)
 	analysis.SellerIDs = listSellerIDs(parties)
 	analysis.Stage = article.detectStage()

@@ -3,6 +3,8 @@ package headline
 import (
 	"slices"
 	"strings"
+
+	"swoop/internal/headline/phrase"
 )
 
 // maxDefaultClubRank is the lowest popularity at which a club owns an alias that it shares, as with "City".
@@ -84,17 +86,28 @@ func (article *article) retagUnlistedClubs() (isChanged bool) {
 
 func (article *article) namesClub(clubID string) bool {
 	return slices.ContainsFunc(article.mentions, func(current *mention) bool {
-		return current.kind == entityClub && current.entities[0].topic.ID == clubID
+		return current.isClub() && current.entities[0].topic.ID == clubID
 	})
+}
+
+// listLabelledClubIDs returns the clubs that the title or description marks with label.
+func (article *article) listLabelledClubIDs(label phrase.Label) []string {
+	var clubIDs []string
+	for _, current := range article.mentions {
+		if current.isClub() && current.field.kind != fieldSlug && current.hasLabel(label) {
+			clubIDs = append(clubIDs, current.entities[0].topic.ID)
+		}
+	}
+	return clubIDs
 }
 
 func (article *article) namesOnlyUnlistedClubs() bool {
 	hasUnlistedClub := false
 	for _, current := range article.mentions {
-		if current.kind == entityClub && isListedClub(current.entities[0].topic.ID) {
+		if current.isClub() && isListedClub(current.entities[0].topic.ID) {
 			return false
 		}
-		hasUnlistedClub = hasUnlistedClub || current.kind == entityClub
+		hasUnlistedClub = hasUnlistedClub || current.isClub()
 	}
 	return hasUnlistedClub
 }

@@ -5,6 +5,7 @@ import (
 	"path"
 	"slices"
 	"strings"
+	"unicode"
 
 	"swoop/internal/headline/phrase"
 )
@@ -81,7 +82,9 @@ func splitURLPath(rawURL string) (slug, sections string) {
 		slug = ""
 	}
 	segments = slices.DeleteFunc(segments, func(segment string) bool { return segment == slug })
-	return strings.ReplaceAll(slug, "-", " "), strings.Join(segments, " | ")
+	// A word with a digit is an id or a mangled character reference, never a name.
+	words := slices.DeleteFunc(strings.Split(slug, "-"), func(word string) bool { return strings.ContainsFunc(word, unicode.IsDigit) })
+	return strings.Join(words, " "), strings.Join(segments, " | ")
 }
 
 func (field *field) hasLabel(label phrase.Label) bool {

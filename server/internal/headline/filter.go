@@ -13,8 +13,6 @@ const (
 	transferSectionPoints = 4
 	// dealPartiesPoints apply when the article has a subject and names a club.
 	dealPartiesPoints = 1
-	// dealWordingPoints apply instead when the title also names the subject and marks a buyer or a stage.
-	dealWordingPoints = 2
 	// noFootballPoints apply when any other article names no known club, league or person.
 	noFootballPoints = -4
 	// maxCountedMatches bounds how many matches of one label in one field add points.
@@ -36,7 +34,7 @@ var evidencePoints = map[phrase.Label][fieldCount]int{
 func (article *article) classifyNews(isFromTransferFeed bool) Analysis {
 	title := article.fields[fieldTitle]
 	switch {
-	case title.hasLabel(labelExcluded) || article.sections.hasLabel(labelExcluded):
+	case title.hasLabel(labelExcluded) || article.sections.hasLabel(labelExcluded) || article.isAboutOtherSport():
 		return Analysis{}
 	case article.scoreTransferEvidence(isFromTransferFeed) >= minTransferPoints:
 		return Analysis{IsTransfer: true, IsRoundup: article.isRoundup()}
@@ -44,6 +42,18 @@ func (article *article) classifyNews(isFromTransferFeed bool) Analysis {
 		return Analysis{IsFollowUp: true, HasTransferHint: title.hasLabel(labelTransferHint)}
 	}
 	return Analysis{}
+}
+
+// isAboutOtherSport trusts the description and the slug only if the title names no football club.
+func (article *article) isAboutOtherSport() bool {
+	title := article.fields[fieldTitle]
+	return title.hasLabel(labelOtherSport) || article.sections.hasLabel(labelOtherSport) ||
+		article.hasLabel(labelOtherSport) && !slices.ContainsFunc(title.mentions, (*mention).isClub)
+}
+
+// hasLabel reports whether any field, or a section of the URL, has a match of label.
+func (article *article) hasLabel(label phrase.Label) bool {
+	return article.sections.hasLabel(label) || slices.ContainsFunc(article.fields[:], func(field *field) bool { return field.hasLabel(label) })
 }
 
 // scoreTransferEvidence weighs the wording for transfers against the wording for other news.
@@ -60,24 +70,16 @@ func (article *article) scoreTransferEvidence(isFromTransferFeed bool) int {
 	} else if !hasKnownName {
 		points += noFootballPoints
 	}
-	return points + article.scoreDealParties()
-}
-
-func (article *article) scoreDealParties() int {
-	title := article.fields[fieldTitle]
-	switch {
-	case article.subject == nil || !slices.ContainsFunc(article.mentions, func(current *mention) bool { return current.kind == entityClub }):
-		return 0
-	case article.hasSubjectInTitle() && (title.hasLabel(labelBuyer) || title.hasStageWording()):
-		return dealWordingPoints
+	if article.subject != nil && slices.ContainsFunc(article.mentions, (*mention).isClub) {
+		points += dealPartiesPoints
 	}
-	return dealPartiesPoints
+	return points
 }
 
 // isRoundup reports whether the article covers several stories.
 func (article *article) isRoundup() bool {
 	title := article.fields[fieldTitle]
-	return title.hasLabel(labelRoundup) ||
+	return title.hasLabel(labelRoundup) || title.hasLabel(labelGossip) || article.fields[fieldDescription].hasLabel(labelGossip) ||
 		article.countPlayers(title, span{0, len(title.tokens)}) >= minRoundupPlayerCount ||
 		article.hasListDescription()
 }
@@ -111,6 +113,15 @@ func (article *article) isAboutManagerJob() bool {
 
 func (article *article) isAboutRenewal() bool {
 	return article.fields[fieldTitle].hasLabel(labelRenewal)
+}
+
+// isAboutDeparture reads only the subject's clause: "X appointed after Y's sacking" is an appointment.
+func (article *article) isAboutDeparture() bool {
+	title := article.fields[fieldTitle]
+	clause := article.findMainClause(title)
+	return slices.ContainsFunc(title.matches, func(match phrase.Match) bool {
+		return match.Label == labelDeparture && clause.contains(match.Start)
+	})
 }
 
 // countMatches counts the matches of label that don't overlap.

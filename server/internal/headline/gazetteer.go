@@ -51,11 +51,10 @@ type aliasNode struct {
 type gazetteer struct {
 	aliases aliasNode
 	// peopleByName maps full names, aliases and surnames to people, most popular first.
-	peopleByName             map[string][]*entity
-	famousPlayersByGivenName map[string][]*entity
-	givenNames               map[string]bool
-	particles                map[string]bool
-	clubAffixes              map[string]bool
+	peopleByName map[string][]*entity
+	givenNames   map[string]bool
+	particles    map[string]bool
+	clubAffixes  map[string]bool
 }
 
 func newGazetteer(topics []catalog.Topic) (*gazetteer, error) {
@@ -64,11 +63,10 @@ func newGazetteer(topics []catalog.Topic) (*gazetteer, error) {
 		return nil, err
 	}
 	names := &gazetteer{
-		peopleByName:             map[string][]*entity{},
-		famousPlayersByGivenName: map[string][]*entity{},
-		givenNames:               buildWordSet(sections["given_names"]),
-		particles:                buildWordSet(sections["particles"]),
-		clubAffixes:              buildWordSet(sections["club_affixes"]),
+		peopleByName: map[string][]*entity{},
+		givenNames:   buildWordSet(sections["given_names"]),
+		particles:    buildWordSet(sections["particles"]),
+		clubAffixes:  buildWordSet(sections["club_affixes"]),
 	}
 	byPopularity := func(left, right catalog.Topic) int {
 		return cmp.Or(cmp.Compare(left.PopularityRank, right.PopularityRank), cmp.Compare(left.ID, right.ID))
@@ -118,9 +116,6 @@ func (names *gazetteer) addPerson(person *entity) {
 	person.nameWords = splitAlias(person.topic.Name)
 	if len(person.nameWords) == 0 {
 		return
-	}
-	if givenName := person.nameWords[0]; person.kind == entityPlayer && person.topic.PopularityRank <= maxFamousRank {
-		names.famousPlayersByGivenName[givenName] = append(names.famousPlayersByGivenName[givenName], person)
 	}
 	for _, alias := range append([]string{person.topic.Name}, person.topic.Aliases...) {
 		words := splitAlias(alias)

@@ -44,6 +44,10 @@ func (mention *mention) isPerson() bool {
 	return mention.kind == entityPlayer || mention.kind == entityManager
 }
 
+func (mention *mention) isClub() bool {
+	return mention.kind == entityClub
+}
+
 // tagMentions finds the field's mentions and replaces the tokens of each with one placeholder.
 func (article *article) tagMentions(field *field) {
 	tokens := field.tokens

@@ -9,11 +9,11 @@ import (
 
 // The points by which a club is judged the buyer (positive) or the seller (negative).
 const (
-	buyerPatternPoints  = 3
-	buyerHintPoints     = 1
-	sellerPatternPoints = -4
-	currentClubPoints   = -2
-	renewingClubPoints  = 2
+	buyerPatternPoints   = 3
+	sellerPatternPoints  = -4
+	currentClubPoints    = -2
+	renewingClubPoints   = 2
+	renewalPatternPoints = 3
 )
 
 // party is one club with all of the article's mentions of it, in reading order.
@@ -81,15 +81,19 @@ func (article *article) scoreParty(club *party) int {
 	subject, points := article.subject, 0
 	isCurrentClub := subject != nil && subject.entity != nil && subject.entity.topic.ClubID == club.club.ID
 	if article.isAboutRenewal() {
+		if slices.ContainsFunc(club.mentions, (*mention).isInRenewalWording) {
+			return renewalPatternPoints
+		}
 		if isCurrentClub || club.hasLabel(labelSeller) {
 			return renewingClubPoints
 		}
 		return 0
 	}
+	if first := club.mentions[0]; article.isAboutDeparture() && article.findMainClause(first.field).contains(first.index) {
+		return sellerPatternPoints
+	}
 	if club.hasLabel(labelBuyer) {
 		points += buyerPatternPoints
-	} else if club.hasLabel(labelBuyerHint) {
-		points += buyerHintPoints
 	}
 	if club.hasLabel(labelSeller) {
 		points += sellerPatternPoints
@@ -98,6 +102,13 @@ func (article *article) scoreParty(club *party) int {
 		points += currentClubPoints
 	}
 	return points
+}
+
+// isInRenewalWording reports whether the club is inside such wording: "new X contract", "renews with X".
+func (mention *mention) isInRenewalWording() bool {
+	return slices.ContainsFunc(mention.field.matches, func(match phrase.Match) bool {
+		return match.Label == labelRenewal && match.Start <= mention.index && mention.index < match.End
+	})
 }
 
 // chooseBuyerIDs returns the first club that the wording marks as the buyer, with any that are listed beside it.

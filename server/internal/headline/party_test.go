@@ -21,6 +21,8 @@ func TestAnalyzeFindsBuyer(t *testing.T) {
 		"Chelsea sign Quillfeather as Arsenal bid for Brankovic":  {"chelsea"},
 		"Inter and Juventus track Quillfeather":                   {"inter", "juventus"},
 		"Brankovic signs new Napoli contract amid Chelsea links":  {"napoli"},
+		"Chelsea target Quillfeather signs new Fulham contract":   {"fulham"},
+		"Quillfeather sacked as Fulham manager":                   nil,
 		"United bid for Quillfeather":                             {"manchester-united"},
 		"Leeds latest: United bid for Quillfeather":               {"leeds-united"},
 		"Inter Miami bid for Quillfeather":                        {"inter-miami"},

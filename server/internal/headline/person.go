@@ -62,30 +62,27 @@ func (person *candidate) matchesMention(other *mention) bool {
 	return containsWords(person.fullest.words, other.words) || containsWords(other.words, person.fullest.words)
 }
 
-// identifyPerson chooses among namesakes: the player of a named club, else a manager or commentator who is not
-// being signed, else the bearer of the full name, else the only famous bearer of the surname.
+// identifyPerson chooses among namesakes: the player of a named club (a club that is not buying first), else a manager
+// or commentator who is not being signed, else the bearer of the full name, else the only bearer of the surname.
 func (article *article) identifyPerson(person *candidate) {
-	namesakes, words := person.fullest.entities, person.fullest.words
-	if len(namesakes) == 0 && len(words) == 1 {
-		// A given name alone identifies only a player of a named club.
-		namesakes = slices.DeleteFunc(slices.Clone(article.names.famousPlayersByGivenName[words[0]]), func(player *entity) bool {
-			return !article.namesClub(player.topic.ClubID) || person.fullest.field.kind == fieldSlug
-		})
+	// The catalogue's players are men.
+	if !person.fullest.hasGivenName && article.hasLabel(labelWomen) {
+		return
 	}
+	namesakes := person.fullest.entities
 	conditions := []func(*entity) bool{
+		func(namesake *entity) bool {
+			return article.namesClub(namesake.topic.ClubID) && !slices.Contains(article.listLabelledClubIDs(labelBuyer), namesake.topic.ClubID)
+		},
 		func(namesake *entity) bool { return article.namesClub(namesake.topic.ClubID) },
 		func(namesake *entity) bool {
 			return namesake.kind == entityManager && (article.isAboutManagerJob() || article.isAboutRenewal() && len(namesakes) == 1) ||
 				namesake.kind != entityPlayer && !person.hasLabel(labelSubject)
 		},
 		func(namesake *entity) bool {
-			return slices.Equal(namesake.nameWords, words) || person.fullest.isListedFullName()
+			return slices.Equal(namesake.nameWords, person.fullest.words) || person.fullest.isListedFullName()
 		},
-		func(namesake *entity) bool {
-			isFamous := namesake.topic.PopularityRank <= maxFamousRank || namesake.topic.ClubID == ""
-			isPlausible := !article.namesOnlyUnlistedClubs() && !article.isAboutManagerJob()
-			return len(namesakes) == 1 && namesake.kind == entityPlayer && isFamous && isPlausible
-		},
+		func(namesake *entity) bool { return len(namesakes) == 1 && article.isIdentifiedBySurname(namesake) },
 	}
 	for _, condition := range conditions {
 		if index := slices.IndexFunc(namesakes, condition); index >= 0 {
@@ -94,6 +91,14 @@ func (article *article) identifyPerson(person *candidate) {
 			return
 		}
 	}
+}
+
+// isIdentifiedBySurname reports whether a surname means player in an article that doesn't name his club.
+// He must be famous, the surname must be no given name, and the article must not be about minor clubs or a manager's job.
+func (article *article) isIdentifiedBySurname(player *entity) bool {
+	isFamous := player.topic.PopularityRank <= maxFamousRank || player.topic.ClubID == ""
+	return player.kind == entityPlayer && isFamous && !article.names.givenNames[player.getSurname()] &&
+		!article.namesOnlyUnlistedClubs() && !article.isAboutManagerJob()
 }
 
 func (person *candidate) hasKind(kind entityKind) bool {

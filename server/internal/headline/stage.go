@@ -19,21 +19,33 @@ func (article *article) detectStage() Stage {
 	var stage Stage
 	for _, clause := range article.listSubjectClauses(title) {
 		if stage == "" || stage == StageRumour {
-			stage = chooseStage(stage, title.readClauseStage(clause))
+			stage = chooseStage(stage, article.readTitleStage(clause))
 		}
 	}
 	if lead, isFound := article.findLeadClause(); isFound && stage == "" {
 		stage = description.readClauseStage(lead)
 	}
-	// Without a person, speculation is mostly comment on the window, and a signing can't be verified.
-	if article.subject == nil && (stage == StageConfirmed || stage == StageRumour && !title.hasLabel(labelBuyer)) {
+	// Without a person a signing can't be verified, and without a buyer too the title is mostly comment on the window.
+	if article.subject == nil && (stage == StageConfirmed || !title.hasLabel(labelBuyer)) {
 		return ""
 	}
 	return stage
 }
 
-func (field *field) hasStageWording() bool {
-	return field.readClauseStage(span{0, len(field.tokens)}) != ""
+// readTitleStage ignores an agreement, signing or collapse in a clause that may be about somebody else,
+// and lowers a signing that the title only attributes to a report.
+func (article *article) readTitleStage(clause span) Stage {
+	title := article.fields[fieldTitle]
+	stage := title.readClauseStage(clause)
+	switch {
+	case !slices.Contains([]Stage{StageAgreed, StageConfirmed, StageCancelled}, stage):
+		return stage
+	case article.hasSubjectInTitle() && !article.namesSubject(title, clause):
+		return ""
+	case stage == StageConfirmed && title.hasLabel(labelHearsay):
+		return StageAgreed
+	}
+	return stage
 }
 
 // findLeadClause returns the description's first clause if it names the subject.

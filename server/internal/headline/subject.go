@@ -45,6 +45,8 @@ func (article *article) canBeSubject(person *candidate) bool {
 		return false
 	case person.hasKind(entityManager):
 		return article.isAboutManagerJob() || article.isAboutRenewal() && person.hasLabel(labelSubject)
+	case person.hasKind(entityPlayer) && article.isAboutManagerJob():
+		return person.mentions[0].field.kind == fieldTitle
 	case person.isUncertain():
 		return person.isAtNamedClub || person.mentions[0].field.kind != fieldSlug && person.hasLabel(labelSubject)
 	}
@@ -118,6 +120,12 @@ func (article *article) listSubjectClauses(field *field) []span {
 				(clause.start > 0 || person.isPartyToDeal())
 		})
 	})
+}
+
+// findMainClause returns the first clause of field that names the subject, or else the opening one.
+func (article *article) findMainClause(field *field) span {
+	clauses := field.splitClauses()
+	return clauses[max(slices.IndexFunc(clauses, func(clause span) bool { return article.namesSubject(field, clause) }), 0)]
 }
 
 func (article *article) namesSubject(field *field, clause span) bool {

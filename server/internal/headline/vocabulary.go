@@ -30,15 +30,18 @@ const (
 	labelTransferHint phrase.Label = "transfer_hint"
 	labelOtherNews    phrase.Label = "other_news"
 	labelExcluded     phrase.Label = "excluded"
+	labelOtherSport   phrase.Label = "other_sport"
+	labelWomen        phrase.Label = "women"
+	labelGossip       phrase.Label = "gossip"
 	labelRoundup      phrase.Label = "roundup"
 	labelManagerJob   phrase.Label = "manager_job"
 	labelRenewal      phrase.Label = "renewal"
+	labelDeparture    phrase.Label = "departure"
 	labelSubject      phrase.Label = "subject"
 	labelBystander    phrase.Label = "bystander"
 	labelSpeaker      phrase.Label = "speaker"
 	labelClubName     phrase.Label = "club_name"
 	labelBuyer        phrase.Label = "buyer"
-	labelBuyerHint    phrase.Label = "buyer_hint"
 	labelSeller       phrase.Label = "seller"
 	labelThirdClub    phrase.Label = "third_club"
 	labelClauseBreak  phrase.Label = "clause_break"
@@ -46,14 +49,16 @@ const (
 	labelSpeculation  phrase.Label = "speculation"
 	labelNearly       phrase.Label = "nearly"
 	labelImminent     phrase.Label = "imminent"
+	labelHearsay      phrase.Label = "hearsay"
 	labelNotConfirmed phrase.Label = "not_confirmed"
 	labelNotFee       phrase.Label = "not_fee"
 )
 
 var patternLabels = []phrase.Label{
-	labelTransfer, labelTransferHint, labelOtherNews, labelExcluded, labelRoundup, labelManagerJob, labelRenewal,
-	labelSubject, labelBystander, labelSpeaker, labelClubName, labelBuyer, labelBuyerHint, labelSeller, labelThirdClub,
-	labelClauseBreak, labelNegation, labelSpeculation, labelNearly, labelImminent, labelNotConfirmed, labelNotFee,
+	labelTransfer, labelTransferHint, labelOtherNews, labelExcluded, labelOtherSport,
+	labelWomen, labelGossip, labelRoundup, labelManagerJob, labelRenewal, labelDeparture,
+	labelSubject, labelBystander, labelSpeaker, labelClubName, labelBuyer, labelSeller, labelThirdClub,
+	labelClauseBreak, labelNegation, labelSpeculation, labelNearly, labelImminent, labelHearsay, labelNotConfirmed, labelNotFee,
 	phrase.Label(StageRumour), phrase.Label(StageNegotiating), phrase.Label(StageAgreed),
 	phrase.Label(StageConfirmed), phrase.Label(StageCancelled),
 }

@@ -64,6 +64,8 @@ func Tokenize(text string) []Token {
 		followsWord := offset == wordEnd
 		switch {
 		case character == ' ':
+		case character == '.' && followsWord && isOrdinal(tokens[len(tokens)-1]):
+			isSentenceStart = true
 		case isWordCharacter(character):
 			size = measureWord(text[offset:])
 			word := text[offset : offset+size]
@@ -95,6 +97,11 @@ func Tokenize(text string) []Token {
 
 func isWordCharacter(character rune) bool {
 	return unicode.IsLetter(character) || unicode.IsDigit(character)
+}
+
+// isOrdinal reports whether a full stop after token marks an ordinal number, as in "2. Liga", instead of a sentence end.
+func isOrdinal(token Token) bool {
+	return len(token.Text) == 1 && isDigit(token.Text[0]) && !token.IsJoined
 }
 
 func isDigit(character byte) bool {
