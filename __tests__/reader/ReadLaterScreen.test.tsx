@@ -5,7 +5,7 @@ import { ReadLaterScreen } from '../../src/screens/readLater/ReadLaterScreen';
 import { usePreferencesStore } from '../../src/store/preferencesStore';
 import { useSavedItemsStore } from '../../src/store/savedItemsStore';
 import { renderScreen } from '../support/render';
-import { pressControl } from './pressControl';
+import { pressControl } from '../support/pressControl';
 
 const preferences = usePreferencesStore.getState();
 const savedItems = useSavedItemsStore.getState();
@@ -61,6 +61,15 @@ describe('ReadLaterScreen', () => {
     await renderScreen(<ReadLaterScreen />);
 
     expect(screen.getByText('Who should we sign?')).toBeVisible();
+  });
+
+  it('opens a cluster that is absent from the feed while offline', async () => {
+    saveCluster('Older deal');
+    await renderScreen(<ReadLaterScreen />, { isOnline: false });
+
+    await pressControl('button', 'Older deal');
+
+    expect(await screen.findByRole('header', { name: '1 source' })).toBeVisible();
   });
 
   it('deletes an item through its accessibility action', async () => {

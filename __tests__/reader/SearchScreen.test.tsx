@@ -5,7 +5,7 @@ import { sampleSources } from '../../dev/inMemoryApi/sampleCatalog';
 import { usePreferencesStore } from '../../src/store/preferencesStore';
 import { useRecentSearchesStore } from '../../src/store/recentSearchesStore';
 import { renderApp } from '../support/render';
-import { pressControl } from './pressControl';
+import { pressControl } from '../support/pressControl';
 
 const HEADLINE = 'Napoli sign a striker';
 const { addSearch } = useRecentSearchesStore.getState();

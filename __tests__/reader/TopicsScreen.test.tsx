@@ -4,7 +4,7 @@ import { sampleTopics } from '../../dev/inMemoryApi/sampleCatalog';
 import { TopicsScreen } from '../../src/screens/topics/TopicsScreen';
 import { selectTopicState, usePreferencesStore } from '../../src/store/preferencesStore';
 import { renderScreen } from '../support/render';
-import { pressControl } from './pressControl';
+import { pressControl } from '../support/pressControl';
 
 const { setTopicState } = usePreferencesStore.getState();
 

@@ -18,6 +18,7 @@ test('Read Later', async ({ app, page, server }) => {
 
   await app.setOffline(false);
   await app.swipeLeft(page.getByRole('button', { name: 'Saved' }).nth(1));
+  await page.getByRole('button', { name: 'Delete' }).waitFor();
   await app.captureScreenshot('read-later-swipe');
 });
 

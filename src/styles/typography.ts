@@ -11,6 +11,9 @@ export const fonts = {
 
 export type FontWeightName = keyof typeof fonts;
 
+/** Without `fontWeight`, react-native-svg on iOS selects the regular face of the font's family. */
+export const artworkFont = { fontFamily: fonts.extraBold, fontWeight: '800' } as const;
+
 export const typography = {
   display: { fontFamily: fonts.extraBold, fontSize: 32, lineHeight: 37, letterSpacing: -1 },
   title: { fontFamily: fonts.extraBold, fontSize: 28, lineHeight: 34, letterSpacing: -0.8 },

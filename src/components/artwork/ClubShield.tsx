@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import Svg, { Path, Text } from 'react-native-svg';
 import type { Topic } from '../../api';
-import { colors, fonts } from '../../styles';
+import { artworkFont, colors } from '../../styles';
 import { getKit } from './kit';
 import { SHIELD_PATHS } from './paths';
 
@@ -33,7 +33,7 @@ export function ShieldCode({ code, color }: { code: string; color: string }) {
       x={20}
       y={22.5}
       textAnchor="middle"
-      fontFamily={fonts.extraBold}
+      {...artworkFont}
       fontSize={code.length > 3 ? 7.5 : 9.5}
       fill={color}
     >

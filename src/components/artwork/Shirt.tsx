@@ -1,6 +1,6 @@
 import { useId } from 'react';
 import { Defs, G, LinearGradient, Path, Stop, Text } from 'react-native-svg';
-import { colors, fonts } from '../../styles';
+import { artworkFont, colors } from '../../styles';
 import { ShieldCode } from './ClubShield';
 import type { Kit } from './kit';
 import { LogoGlyph } from './Logo';
@@ -24,7 +24,7 @@ export function Shirt({ kit, transform, name, squadNumber }: ShirtProps) {
   const letteringProps = {
     x: 100,
     textAnchor: 'middle',
-    fontFamily: fonts.extraBold,
+    ...artworkFont,
     fill: kit.lettering,
   } as const;
   return (

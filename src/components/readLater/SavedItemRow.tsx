@@ -3,7 +3,6 @@ import ChartBar from 'lucide-react-native/icons/chart-no-axes-column';
 import MessagesSquare from 'lucide-react-native/icons/messages-square';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Pressable } from 'react-native-gesture-handler';
 import { useContentFilters } from '../../hooks/useContentFilters';
 import { usePreferencesStore } from '../../store/preferencesStore';
 import { getSavedItemKey, useSavedItemsStore, type SavedItem } from '../../store/savedItemsStore';
@@ -11,7 +10,7 @@ import { showUndoToast } from '../../store/toastStore';
 import { colors, radii, sizes, spacing } from '../../styles';
 import { formatTimeAgo } from '../../utils/time';
 import { ClusterCover } from '../artwork';
-import { AppText, Icon, RelativeTime } from '../ui';
+import { AppText, Icon, RelativeTime, Touchable } from '../ui';
 import { describeSavedItem } from './describeSavedItem';
 import { SwipeToDelete } from './SwipeToDelete';
 
@@ -39,27 +38,26 @@ export const SavedItemRow = memo(({ item }: { item: SavedItem }) => {
   // The key closes the row when the list recycles it for another item.
   return (
     <SwipeToDelete key={getSavedItemKey(item)} onDelete={deleteItem}>
-      <Pressable
-        accessibilityRole="button"
-        accessibilityActions={ACCESSIBILITY_ACTIONS}
-        onAccessibilityAction={deleteItem}
-        onPress={openItem}
-        style={({ pressed }) => [
-          styles.row,
-          isCollapsed && styles.collapsedRow,
-          pressed && styles.pressedRow,
-        ]}
-      >
-        <View style={[styles.labels, !isCollapsed && styles.spacedLabels]}>
-          <AppText variant="headline" numberOfLines={isCollapsed ? 1 : 3}>
-            {title}
-          </AppText>
-          <AppText variant="caption" color="textMuted">
-            {attribution} · Saved <RelativeTime time={item.savedAt} formatTime={formatTimeAgo} />
-          </AppText>
-        </View>
-        {!isCollapsed && <SavedItemThumbnail item={item} imageUrl={imageUrl} />}
-      </Pressable>
+      {isRevealed => (
+        <Touchable
+          disabled={isRevealed}
+          feedback="highlight"
+          accessibilityActions={ACCESSIBILITY_ACTIONS}
+          onAccessibilityAction={deleteItem}
+          onPress={openItem}
+          style={[styles.row, isCollapsed && styles.collapsedRow]}
+        >
+          <View style={[styles.labels, !isCollapsed && styles.spacedLabels]}>
+            <AppText variant="headline" numberOfLines={isCollapsed ? 1 : 3}>
+              {title}
+            </AppText>
+            <AppText variant="caption" color="textMuted">
+              {attribution} · Saved <RelativeTime time={item.savedAt} formatTime={formatTimeAgo} />
+            </AppText>
+          </View>
+          {!isCollapsed && <SavedItemThumbnail item={item} imageUrl={imageUrl} />}
+        </Touchable>
+      )}
     </SwipeToDelete>
   );
 });
@@ -83,10 +81,8 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.row,
     borderBottomWidth: 1,
     borderBottomColor: colors.divider,
-    backgroundColor: colors.background,
   },
   collapsedRow: { paddingVertical: spacing.sm },
-  pressedRow: { backgroundColor: colors.surface },
   labels: { flex: 1 },
   spacedLabels: { gap: 6 },
   postThumbnail: {

@@ -1,14 +1,14 @@
 import Trash from 'lucide-react-native/icons/trash-2';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Pressable } from 'react-native-gesture-handler';
 import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { colors, spacing } from '../../styles';
-import { AppText, Icon } from '../ui';
+import { AppText, Icon, Touchable } from '../ui';
 
 interface SwipeToDeleteProps {
   onDelete: () => void;
-  children: ReactNode;
+  /** `isRevealed` is true from the start of a swipe until the row has closed. */
+  children: (isRevealed: boolean) => ReactNode;
 }
 
 /** Reveals a Delete button on a left swipe. `children` must offer an equivalent accessibility action. */
@@ -20,16 +20,12 @@ export function SwipeToDelete({ onDelete, children }: SwipeToDeleteProps) {
     return (
       <View style={styles.action}>
         {isRevealed && (
-          <Pressable
-            accessibilityRole="button"
-            onPress={onDelete}
-            style={({ pressed }) => [styles.button, pressed && styles.pressed]}
-          >
+          <Touchable onPress={onDelete} style={styles.button}>
             <Icon icon={Trash} size={20} color="textStrong" />
             <AppText variant="chip" weight="semiBold" color="textStrong">
               Delete
             </AppText>
-          </Pressable>
+          </Touchable>
         )}
       </View>
     );
@@ -42,7 +38,7 @@ export function SwipeToDelete({ onDelete, children }: SwipeToDeleteProps) {
       onSwipeableClose={() => setIsRevealed(false)}
       renderRightActions={renderDeleteAction}
     >
-      {children}
+      <View style={styles.content}>{children(isRevealed)}</View>
     </Swipeable>
   );
 }
@@ -50,5 +46,5 @@ export function SwipeToDelete({ onDelete, children }: SwipeToDeleteProps) {
 const styles = StyleSheet.create({
   action: { width: 88, backgroundColor: colors.errorFill },
   button: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.xs },
-  pressed: { opacity: 0.6 },
+  content: { backgroundColor: colors.background },
 });
