@@ -27,7 +27,8 @@ var contradictingStages = map[headline.Stage][]headline.Stage{
 }
 
 // reportsOtherDeal reports whether the article's stage may belong to a deal other than the cluster's.
-// A departure is no deal. A confirmation must name the cluster's buyer, unless both are about a new contract.
+// A departure is no deal. An agreement, collapse or confirmation must name the cluster's buyer,
+// unless both are about a new contract.
 func (cluster *state) reportsOtherDeal(article Article) bool {
 	analysis := article.Analysis
 	switch {
@@ -38,7 +39,7 @@ func (cluster *state) reportsOtherDeal(article Article) bool {
 	case analysis.IsRenewal:
 		return 2*cluster.renewalCount <= cluster.articleCount
 	}
-	return analysis.IsBuyerExplicit || analysis.Stage == headline.StageConfirmed
+	return analysis.IsBuyerExplicit || stageRanks[analysis.Stage] >= stageRanks[headline.StageAgreed]
 }
 
 // deriveStage replays the credible reports among articles, which are ordered oldest first.

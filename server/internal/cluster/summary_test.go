@@ -85,6 +85,7 @@ func TestSummarizeDerivesStage(t *testing.T) {
 		"sacking is no deal":           {[]string{"Fulham sack Quillfeather"}, "", 0},
 		"exit before a move":           {[]string{negotiatingTitle, "Napoli confirm Brankovic exit as Arsenal wait"}, headline.StageNegotiating, 1},
 		"appointment after a sacking":  {[]string{"Fulham appoint Hodgson after sacking Quillfeather"}, headline.StageConfirmed, 1},
+		"collapse without the buyer":   {[]string{rumourTitle, "Agent recalls failed move for Brankovic"}, headline.StageRumour, 1},
 		"another club signs him":       {[]string{rumourTitle, rumourTitle, "Chelsea sign Brankovic"}, headline.StageRumour, 1},
 		"he signs a new contract":      {[]string{rumourTitle, "Brankovic signs new contract"}, headline.StageRumour, 1},
 	}

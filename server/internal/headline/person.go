@@ -80,7 +80,9 @@ func (article *article) identifyPerson(person *candidate) {
 				namesake.kind != entityPlayer && !person.hasLabel(labelSubject)
 		},
 		func(namesake *entity) bool {
-			return slices.Equal(namesake.nameWords, person.fullest.words) || person.fullest.isListedFullName()
+			// A compound surname is as distinctive as a full name, but a manager may share it with a player.
+			isDistinctive := person.fullest.isListedFullName() && (person.fullest.hasGivenName || !article.isAboutManagerJob())
+			return isDistinctive || slices.Equal(namesake.nameWords, person.fullest.words)
 		},
 		func(namesake *entity) bool { return len(namesakes) == 1 && article.isIdentifiedBySurname(namesake) },
 	}

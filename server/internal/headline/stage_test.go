@@ -32,6 +32,7 @@ func TestAnalyzeDetectsStage(t *testing.T) {
 		"Chelsea prepare opening bid for Brankovic":                   headline.StageRumour,
 		"Brankovic move to Chelsea could collapse":                    headline.StageRumour,
 		"Chelsea agree personal terms with Brankovic":                 headline.StageNegotiating,
+		"Personal terms agreed for Brankovic":                         headline.StageNegotiating,
 		"Report: Chelsea sign Brankovic":                              headline.StageAgreed,
 		"Brankovic, 24, signs new Napoli deal":                        headline.StageConfirmed,
 		"Napoli sell Brankovic to Chelsea":                            headline.StageConfirmed,
