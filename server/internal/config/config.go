@@ -5,8 +5,8 @@ import (
 	"fmt"
 	"log/slog"
 	netmail "net/mail"
-
-	"github.com/caarlos0/env/v11"
+	"net/url"
+	"strings"
 
 	"swoop/internal/mail"
 )
@@ -35,16 +35,27 @@ type Stores struct {
 
 // Load reads and validates the settings in environment.
 func Load(environment map[string]string) (Config, error) {
-	settings, err := env.ParseAsWithOptions[Config](env.Options{Environment: environment})
+	settings, err := parseEnvironment[Config](environment)
 	if err != nil {
 		return Config{}, err
 	}
-	return settings, errors.Join(settings.Database.validate(), validateEmail("CONTACT_EMAIL", settings.ContactEmail))
+	for index, proxy := range settings.TrustedProxies {
+		settings.TrustedProxies[index] = strings.TrimSpace(proxy)
+	}
+	return settings, errors.Join(settings.Database.validate(), validatePublicURL(settings.PublicURL), validateContactEmail(settings.ContactEmail))
 }
 
-func validateEmail(name, value string) error {
+func validatePublicURL(value string) error {
+	parsed, err := url.Parse(value)
+	if err != nil || (parsed.Scheme != "http" && parsed.Scheme != "https") || parsed.Hostname() == "" || strings.ContainsAny(value, "?# ") {
+		return fmt.Errorf("PUBLIC_URL is %q: expected an http(s) URL without a query, such as https://api.example.com", value)
+	}
+	return nil
+}
+
+func validateContactEmail(value string) error {
 	if address, err := netmail.ParseAddress(value); err != nil || address.Address != value {
-		return fmt.Errorf("%s is %q: expected an address such as team@example.com", name, value)
+		return fmt.Errorf("CONTACT_EMAIL is %q: expected an address such as team@example.com", value)
 	}
 	return nil
 }

@@ -43,6 +43,11 @@ func TestLoadNamesMissingVariable(t *testing.T) {
 func TestLoadNamesInvalidVariable(t *testing.T) {
 	for name, value := range map[string]string{
 		"CONTACT_EMAIL":               "team",
+		"PUBLIC_URL":                  "swoop.example",
+		"SMTP_PORT":                   "smtp",
+		"SMTP_TIMEOUT":                "8",
+		"LOG_LEVEL":                   "verbose",
+		"ACCEPT_TEST_PURCHASES":       "yes",
 		"DATABASE_MAX_CONNECTIONS":    "1",
 		"APPLE_ROOT_CERTIFICATE_FILE": "missing.cer",
 	} {
@@ -55,4 +60,14 @@ func TestLoadNamesInvalidVariable(t *testing.T) {
 			assert.ErrorContains(t, err, name)
 		})
 	}
+}
+
+func TestLoadTrimsTrustedProxies(t *testing.T) {
+	environment := buildRequiredEnvironment()
+	environment["TRUSTED_PROXIES"] = "192.0.2.1, 198.51.100.0/24"
+
+	settings, err := config.Load(environment)
+
+	require.NoError(t, err)
+	assert.Equal(t, []string{"192.0.2.1", "198.51.100.0/24"}, settings.TrustedProxies)
 }

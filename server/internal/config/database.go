@@ -1,12 +1,6 @@
-// Package config reads and validates the server's settings from environment variables.
 package config
 
-import (
-	"fmt"
-	"os"
-
-	"github.com/caarlos0/env/v11"
-)
+import "fmt"
 
 // MinDatabaseConnections leaves room for requests while every job holds its lock and a transaction.
 const MinDatabaseConnections = 12
@@ -17,14 +11,9 @@ type Database struct {
 	MaxConnections int    `env:"DATABASE_MAX_CONNECTIONS" envDefault:"20"`
 }
 
-// ReadEnvironment returns the process's environment variables by name.
-func ReadEnvironment() map[string]string {
-	return env.ToMap(os.Environ())
-}
-
 // LoadDatabase reads the database settings alone from environment.
 func LoadDatabase(environment map[string]string) (Database, error) {
-	settings, err := env.ParseAsWithOptions[Database](env.Options{Environment: environment})
+	settings, err := parseEnvironment[Database](environment)
 	if err != nil {
 		return Database{}, err
 	}
