@@ -4,6 +4,7 @@ package mail
 import (
 	"context"
 	"crypto/rand"
+	"errors"
 	"fmt"
 	"io"
 	netmail "net/mail"
@@ -23,6 +24,9 @@ const (
 	TLSImplicit TLSMode = "implicit"
 	TLSNone     TLSMode = "none"
 )
+
+// implicitTLSPort is the port on which a server expects the TLS handshake before its greeting (RFC 8314).
+const implicitTLSPort = 465
 
 // Options configures a Sender. The tags name the environment variable of each field.
 type Options struct {
@@ -46,8 +50,9 @@ type Message struct {
 
 // Sender opens one SMTP connection per message. It is safe for concurrent use.
 type Sender struct {
-	options Options
-	from    *netmail.Address
+	options    Options
+	from       *netmail.Address
+	fromDomain string
 }
 
 // NewSender validates options. It does not connect.
@@ -62,7 +67,14 @@ func NewSender(options Options) (*Sender, error) {
 	if options.Timeout <= 0 {
 		return nil, fmt.Errorf("SMTP_TIMEOUT is %s: expected a positive duration", options.Timeout)
 	}
-	return &Sender{options: options, from: from}, nil
+	if options.Port == implicitTLSPort && options.TLSMode != TLSImplicit {
+		return nil, fmt.Errorf("SMTP_TLS is %q: expected implicit, because SMTP_PORT is %d", options.TLSMode, options.Port)
+	}
+	if (options.Username == "") != (options.Password == "") {
+		return nil, errors.New("only one of SMTP_USERNAME and SMTP_PASSWORD is set: expected both or neither")
+	}
+	_, fromDomain, _ := strings.Cut(from.Address, "@")
+	return &Sender{options: options, from: from, fromDomain: fromDomain}, nil
 }
 
 // Send returns once the SMTP server has accepted message.
@@ -83,12 +95,11 @@ func (s *Sender) Send(ctx context.Context, message Message) error {
 }
 
 func (s *Sender) composeMessage(message Message) *gomail.Message {
-	_, fromDomain, _ := strings.Cut(s.from.Address, "@")
 	composed := gomail.NewMessage()
 	composed.SetAddressHeader("From", s.from.Address, s.from.Name)
 	composed.SetHeader("To", message.To)
 	composed.SetHeader("Subject", message.Subject)
-	composed.SetHeader("Message-ID", fmt.Sprintf("<%s@%s>", rand.Text(), fromDomain))
+	composed.SetHeader("Message-ID", fmt.Sprintf("<%s@%s>", rand.Text(), s.fromDomain))
 	composed.SetHeader("Auto-Submitted", "auto-generated")
 	composed.SetBody("text/plain", message.Text)
 	composed.AddAlternative("text/html", message.HTML)

@@ -49,6 +49,10 @@ func (s *Sender) startClient(connection net.Conn) (*smtp.Client, error) {
 	if err != nil {
 		return nil, fmt.Errorf("read greeting: %w", err)
 	}
+	// Some relays refuse "localhost", the name that net/smtp sends by default.
+	if err := client.Hello(s.fromDomain); err != nil {
+		return nil, fmt.Errorf("EHLO: %w", err)
+	}
 	if s.options.TLSMode == TLSStartTLS {
 		if err := client.StartTLS(tlsConfig); err != nil {
 			return nil, fmt.Errorf("STARTTLS: %w", err)
