@@ -66,7 +66,7 @@ func TestExpiryRestoresAds(t *testing.T) {
 
 func TestVerifyPurchaseRejectsInvalidAppleReceipt(t *testing.T) {
 	f := newFixture(t)
-	otherChain := generateChain(t, leafExtensionID)
+	otherChain := generateChain(t)
 	wrongKeyChain, unmarkedChain := f.apple, f.apple
 	wrongKeyChain.leaf.key = otherChain.leaf.key
 	unmarkedChain.leaf = generateCertificate(t, "leaf", unrelatedExtensionID, &f.apple.intermediate)
@@ -170,7 +170,7 @@ func TestApplyAppStoreNotificationRejectsUntrustedSignature(t *testing.T) {
 	f := newFixture(t)
 	payload := fields{"signedDate": f.getAppleTime(0), "data": fields{"signedTransactionInfo": f.signTransaction(nil)}}
 
-	err := f.ApplyAppStoreNotification(t.Context(), generateChain(t, leafExtensionID).signPayload(t, payload))
+	err := f.ApplyAppStoreNotification(t.Context(), generateChain(t).signPayload(t, payload))
 
 	assert.ErrorIs(t, err, billing.ErrReceiptInvalid)
 }

@@ -30,10 +30,10 @@ type certificateChain struct {
 	leaf, intermediate, root certificate
 }
 
-func generateChain(t *testing.T, extensionID asn1.ObjectIdentifier) certificateChain {
+func generateChain(t *testing.T) certificateChain {
 	root := generateCertificate(t, "root", unrelatedExtensionID, nil)
 	intermediate := generateCertificate(t, "intermediate", intermediateExtensionID, &root)
-	return certificateChain{generateCertificate(t, "leaf", extensionID, &intermediate), intermediate, root}
+	return certificateChain{generateCertificate(t, "leaf", leafExtensionID, &intermediate), intermediate, root}
 }
 
 // generateCertificate returns a certificate that is valid for a year. A nil issuer makes it self-signed.

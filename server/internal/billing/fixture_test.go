@@ -39,7 +39,7 @@ func newFixture(t *testing.T) *fixture {
 	db, clock := databasetest.New(t), clocktest.New()
 	f := &fixture{
 		t: t, clock: clock, accounts: accounttest.NewFixture(t, db, clock.Now),
-		apple: generateChain(t, leafExtensionID), google: startFakeGoogle(t),
+		apple: generateChain(t), google: startFakeGoogle(t),
 	}
 	apple, err := appstore.NewVerifier(appstore.Options{RootCertificate: f.apple.root.Raw, BundleID: appID})
 	require.NoError(t, err)

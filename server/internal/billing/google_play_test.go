@@ -87,35 +87,31 @@ func TestPlanChangeEndsReplacedPurchase(t *testing.T) {
 	assert.False(t, f.isAdFree())
 }
 
-func TestRefreshExtendsRenewedSubscription(t *testing.T) {
+func TestVerifyPurchaseRejectsReplacedTokenThatGoogleReportsAsActive(t *testing.T) {
 	f := newFixture(t)
 	f.buyFromGoogle(purchaseToken, nil)
-	f.clock.Advance(month)
+	f.buyFromGoogle("new-token", fields{"linkedPurchaseToken": purchaseToken})
+	f.clock.Advance(time.Hour)
+
+	assert.ErrorIs(t, f.verifyReceipt(billing.StoreGoogle, purchaseToken), billing.ErrSubscriptionInactive)
+}
+
+func TestVerifyPurchaseRejectsReplacedTokenThatWasNeverVerified(t *testing.T) {
+	f := newFixture(t)
 	f.google.responses.Store(purchaseToken, f.buildSubscription(nil))
+	f.buyFromGoogle("new-token", fields{"linkedPurchaseToken": purchaseToken})
 
-	require.NoError(t, f.RefreshGooglePurchases(t.Context()))
-
-	assert.True(t, f.isAdFree())
+	assert.ErrorIs(t, f.verifyReceipt(billing.StoreGoogle, purchaseToken), billing.ErrSubscriptionInactive)
 }
 
-func TestRefreshEndsRefundedSubscription(t *testing.T) {
+func TestCancelledPlanChangeKeepsLinkedPurchase(t *testing.T) {
 	f := newFixture(t)
 	f.buyFromGoogle(purchaseToken, nil)
-	f.clock.Advance(24 * time.Hour)
-	f.google.responses.Store(purchaseToken, f.buildSubscription(fields{"subscriptionState": "SUBSCRIPTION_STATE_EXPIRED"}))
+	f.google.responses.Store("new-token", f.buildSubscription(fields{
+		"subscriptionState": "SUBSCRIPTION_STATE_PENDING_PURCHASE_CANCELED", "linkedPurchaseToken": purchaseToken,
+	}))
 
-	require.NoError(t, f.RefreshGooglePurchases(t.Context()))
-
-	assert.False(t, f.isAdFree())
-}
-
-func TestRefreshKeepsAccessDuringOutage(t *testing.T) {
-	f := newFixture(t)
-	f.buyFromGoogle(purchaseToken, nil)
-	f.clock.Advance(24 * time.Hour)
-	f.google.responses.Store(purchaseToken, http.StatusServiceUnavailable)
-
-	require.ErrorIs(t, f.RefreshGooglePurchases(t.Context()), billing.ErrStoreUnavailable)
+	require.ErrorIs(t, f.verifyReceipt(billing.StoreGoogle, "new-token"), billing.ErrSubscriptionInactive)
 
 	assert.True(t, f.isAdFree())
 }

@@ -2,20 +2,11 @@ package billing
 
 import (
 	"context"
-	"errors"
 	"fmt"
 	"time"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
-)
-
-const (
-	// Google sends no notifications, so each token is read daily, and on every run around its expiry.
-	refreshInterval = 24 * time.Hour
-	renewalMargin   = 2 * time.Hour
-	// tokenLifetime is how long after its expiry Google answers for a token.
-	tokenLifetime = 60 * 24 * time.Hour
 )
 
 // Service verifies purchases and keeps users.ad_free_until current.
@@ -60,28 +51,6 @@ func (s *Service) ApplyAppStoreNotification(ctx context.Context, signedPayload s
 	}
 	_, err = s.applyPurchase(ctx, *purchase, nil)
 	return err
-}
-
-// RefreshGooglePurchases records renewals and refunds. A failed request leaves its purchase unchanged.
-func (s *Service) RefreshGooglePurchases(ctx context.Context) error {
-	now := s.now()
-	var purchaseTokens []string
-	err := s.db.WithContext(ctx).Table("purchases").
-		Where("store = ? AND user_id IS NOT NULL AND expires_at > ?", StoreGoogle, now.Add(-tokenLifetime)).
-		Where("reported_at <= ? OR expires_at BETWEEN ? AND ?", now.Add(-refreshInterval), now.Add(-renewalMargin), now.Add(renewalMargin)).
-		Pluck("id", &purchaseTokens).Error
-	if err != nil {
-		return fmt.Errorf("list Google Play purchases: %w", err)
-	}
-	var failures []error
-	for _, purchaseToken := range purchaseTokens {
-		purchase, err := s.verifyReceipt(ctx, StoreGoogle, purchaseToken)
-		if err == nil {
-			_, err = s.applyPurchase(ctx, purchase, nil)
-		}
-		failures = append(failures, err)
-	}
-	return errors.Join(failures...)
 }
 
 func (s *Service) verifyReceipt(ctx context.Context, store Store, receipt string) (Purchase, error) {

@@ -36,7 +36,7 @@ func storePurchase(tx *gorm.DB, purchase Purchase, claimantID *uuid.UUID, now ti
 		return entitlement{}, err
 	}
 	if activeCount > 0 && purchase.ReplacedID != "" {
-		if err := deleteReplacedPurchase(tx, purchase); err != nil {
+		if err := revokeReplacedPurchase(tx, purchase); err != nil {
 			return entitlement{}, err
 		}
 	}
@@ -88,10 +88,15 @@ func upsertPurchase(tx *gorm.DB, purchase Purchase, ownerID *uuid.UUID) error {
 	return tx.Table("purchases").Where("store = ? AND id = ?", purchase.Store, purchase.ID).Update("user_id", ownerID).Error
 }
 
-func deleteReplacedPurchase(tx *gorm.DB, purchase Purchase) error {
+// revokeReplacedPurchase is final, because Google can keep reporting a replaced token as active:
+// no statement is newer than a reported_at of infinity.
+func revokeReplacedPurchase(tx *gorm.DB, purchase Purchase) error {
 	var replaced struct{ UserID *uuid.UUID }
-	err := tx.Raw("DELETE FROM purchases WHERE store = ? AND id = ? RETURNING user_id", purchase.Store, purchase.ReplacedID).
-		Scan(&replaced).Error
+	err := tx.Raw(`
+		INSERT INTO purchases (store, id, subscription_id, expires_at, is_revoked, reported_at)
+		VALUES (?, ?, ?, 'epoch', true, 'infinity')
+		ON CONFLICT (store, id) DO UPDATE SET expires_at = 'epoch', is_revoked = true, reported_at = 'infinity'
+		RETURNING user_id`, purchase.Store, purchase.ReplacedID, purchase.ReplacedID).Scan(&replaced).Error
 	if err != nil {
 		return err
 	}

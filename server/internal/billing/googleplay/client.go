@@ -4,6 +4,7 @@ package googleplay
 import (
 	"context"
 	"encoding/json"
+	"encoding/pem"
 	"errors"
 	"fmt"
 	"io"
@@ -50,6 +51,10 @@ func NewClient(options Options) (*Client, error) {
 	}
 	if json.Unmarshal(options.ServiceAccountKey, &key) != nil || key.ClientEmail == "" || key.PrivateKey == "" || key.TokenURI == "" {
 		return nil, errors.New("service account key is not JSON with client_email, private_key and token_uri")
+	}
+	// oauth2 parses the private key only at the first purchase.
+	if block, _ := pem.Decode([]byte(key.PrivateKey)); block == nil {
+		return nil, errors.New("private_key of the service account key is not in PEM format")
 	}
 	credentials := jwt.Config{Email: key.ClientEmail, PrivateKey: []byte(key.PrivateKey), TokenURL: key.TokenURI, Scopes: []string{scope}}
 	// oauth2 takes the client for both the token exchange and the API calls from the context.
