@@ -57,8 +57,13 @@ func (s *Service) CreateMessage(ctx context.Context, text string, userID *uuid.U
 	if utf8.RuneCountInString(text) > maxTextLength {
 		return apperror.NewFieldError("text", "At most 2,000 characters")
 	}
+	// A member has their own limit, because mobile carriers share one IP address among many phones.
+	limitSubject := clientIP
+	if userID != nil {
+		limitSubject = userID.String()
+	}
 	return s.db.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
-		if err := ratelimit.Consume(tx, rateLimit, clientIP, s.now()); err != nil {
+		if err := ratelimit.Consume(tx, rateLimit, limitSubject, s.now()); err != nil {
 			return err
 		}
 		return tx.Create(&feedbackMessage{UserID: userID, Text: text, CreatedAt: s.now()}).Error

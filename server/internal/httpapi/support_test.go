@@ -46,3 +46,20 @@ func TestCreateFeedbackRejectsEleventhMessageOfDay(t *testing.T) {
 	assert.Equal(t, http.StatusTooManyRequests, response.Status)
 	assert.Equal(t, "86400", response.Header.Get("Retry-After"))
 }
+
+func TestFeedbackLimitOfSharedIPSparesMember(t *testing.T) {
+	server := apptest.NewServer(t)
+	for range 10 {
+		sendFeedback(t, server, "", "Hello")
+	}
+
+	response := sendFeedback(t, server, server.Accounts.CreateMember(t).Token, "Hello")
+
+	assert.Equal(t, http.StatusNoContent, response.Status)
+}
+
+func TestGetOperatorReturnsContactEmail(t *testing.T) {
+	response := apptest.NewServer(t).SendRequest(t, apptest.Request{Path: "/v1/operator"})
+
+	assert.JSONEq(t, `{"contactEmail": "team@swoop.example"}`, string(response.Body))
+}
