@@ -3,7 +3,6 @@ package main
 import (
 	"net"
 	"net/http"
-	"sync/atomic"
 
 	"github.com/gin-gonic/gin"
 	"github.com/rs/cors"
@@ -14,9 +13,9 @@ import (
 
 // devEndpoints adds the stand-in publishers and the test endpoints to the production API.
 type devEndpoints struct {
-	server        *app.App
-	standIns      standIns
-	hasSampleData atomic.Bool
+	server         *app.App
+	standIns       standIns
+	sampleDataDone chan struct{}
 }
 
 func (e *devEndpoints) buildHandler() http.Handler {
@@ -28,27 +27,20 @@ func (e *devEndpoints) buildHandler() http.Handler {
 	testRouter.GET("/dev/metrics", gin.WrapH(e.server.MetricsHandler))
 
 	mux := http.NewServeMux()
-	mux.Handle("/", e.server.Handler)
+	mux.HandleFunc("/", e.serveAPI)
 	mux.Handle("/dev/", testRouter)
 	mux.Handle(publishersPath+"/", http.StripPrefix(publishersPath, e.standIns.publishers.Handler()))
-	mux.HandleFunc("/readyz", e.reportReadiness)
 	return allowPreviewOrigin(mux)
 }
 
-// allowPreviewOrigin lets the browser preview, which has its own port, use the API and its WebSocket.
+// allowPreviewOrigin lets the browser preview, which has its own port, use the API.
 func allowPreviewOrigin(next http.Handler) http.Handler {
 	policy := cors.New(cors.Options{
 		AllowedOrigins: []string{"http://127.0.0.1:*", "http://localhost:*"},
 		AllowedMethods: []string{http.MethodGet, http.MethodPost, http.MethodPut, http.MethodPatch, http.MethodDelete},
 		AllowedHeaders: []string{"*"},
 	})
-	return policy.Handler(http.HandlerFunc(func(writer http.ResponseWriter, request *http.Request) {
-		// The WebSocket accepts a request with no Origin, as from a phone.
-		if policy.OriginAllowed(request) {
-			request.Header.Del("Origin")
-		}
-		next.ServeHTTP(writer, request)
-	}))
+	return policy.Handler(next)
 }
 
 func requireLoopback(c *gin.Context) {
@@ -57,12 +49,14 @@ func requireLoopback(c *gin.Context) {
 	}
 }
 
-func (e *devEndpoints) reportReadiness(writer http.ResponseWriter, request *http.Request) {
-	if !e.hasSampleData.Load() {
+// serveAPI waits for the sample data, so that neither the server nor the app caches a partial feed.
+func (e *devEndpoints) serveAPI(writer http.ResponseWriter, request *http.Request) {
+	select {
+	case <-e.sampleDataDone:
+		e.server.Handler.ServeHTTP(writer, request)
+	case <-request.Context().Done():
 		http.Error(writer, "sample data is loading", http.StatusServiceUnavailable)
-		return
 	}
-	e.server.Handler.ServeHTTP(writer, request)
 }
 
 func (e *devEndpoints) publishArticle(c *gin.Context) {

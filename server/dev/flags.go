@@ -6,6 +6,8 @@ import (
 	"flag"
 	"fmt"
 	"net"
+	"os"
+	"path/filepath"
 
 	"swoop/dev/localdatabase"
 )
@@ -20,15 +22,28 @@ type flags struct {
 	servesLAN             bool
 }
 
-func parseFlags() flags {
+func parseFlags(arguments []string) (flags, error) {
 	var parsed flags
-	flag.IntVar(&parsed.port, "port", defaultPort, "port of the API and the stand-in publishers")
-	flag.StringVar(&parsed.replayPath, "replay", "", "JSON-lines `file` of articles to serve instead of the invented stories")
-	flag.BoolVar(&parsed.usesTemporaryDatabase, "temporary-database", false, "use a new database, drop it on exit, and run jobs only on request")
-	flag.BoolVar(&parsed.pollsRealPublishers, "live", false, "poll the catalogue's real publishers")
-	flag.BoolVar(&parsed.servesLAN, "lan", false, "serve phones on the local network")
-	flag.Parse()
-	return parsed
+	flagSet := flag.NewFlagSet("dev", flag.ExitOnError)
+	flagSet.IntVar(&parsed.port, "port", defaultPort, "port of the API and the stand-in publishers")
+	flagSet.StringVar(&parsed.replayPath, "replay", "", "JSON-lines `file` of articles to serve instead of the invented stories")
+	flagSet.BoolVar(&parsed.usesTemporaryDatabase, "temporary-database", false, "use a new database, drop it on exit, and run jobs only on request")
+	flagSet.BoolVar(&parsed.pollsRealPublishers, "live", false, "poll the catalogue's real publishers")
+	flagSet.BoolVar(&parsed.servesLAN, "lan", false, "serve phones on the local network")
+	if err := flagSet.Parse(arguments); err != nil {
+		return flags{}, err
+	}
+	if flagSet.NArg() > 0 {
+		return flags{}, fmt.Errorf("unexpected argument %q: pass flags after --, as in `npm run dev -- --replay FILE`", flagSet.Arg(0))
+	}
+	if parsed.replayPath != "" && parsed.pollsRealPublishers {
+		return flags{}, errors.New("--replay and --live are mutually exclusive")
+	}
+	// `go -C server run` changes the working directory. npm keeps its own in INIT_CWD.
+	if parsed.replayPath != "" && !filepath.IsAbs(parsed.replayPath) {
+		parsed.replayPath = filepath.Join(os.Getenv("INIT_CWD"), parsed.replayPath)
+	}
+	return parsed, nil
 }
 
 func (f flags) getListenAddress() string {

@@ -18,7 +18,7 @@ import (
 
 func main() {
 	ctx, stop := signal.NotifyContext(context.Background(), os.Interrupt, syscall.SIGTERM)
-	err := runWithDatabase(ctx, parseFlags())
+	err := runWithDatabase(ctx, os.Args[1:])
 	stop()
 	if err != nil {
 		fmt.Fprintln(os.Stderr, err)
@@ -26,7 +26,11 @@ func main() {
 	}
 }
 
-func runWithDatabase(ctx context.Context, flags flags) error {
+func runWithDatabase(ctx context.Context, arguments []string) error {
+	flags, err := parseFlags(arguments)
+	if err != nil {
+		return err
+	}
 	baseURL, err := flags.findBaseURL()
 	if err != nil {
 		return err
@@ -47,9 +51,12 @@ func runWithDatabase(ctx context.Context, flags flags) error {
 }
 
 func runServer(ctx context.Context, flags flags, baseURL, databaseURL string) error {
+	if err := checkDevDatabase(ctx, databaseURL); err != nil {
+		return err
+	}
 	listener, err := net.Listen("tcp", flags.getListenAddress())
 	if err != nil {
-		return err
+		return fmt.Errorf("--port (API_PORT under npm): %w", err)
 	}
 	standIns, err := startStandIns(flags, baseURL)
 	if err != nil {
@@ -61,17 +68,18 @@ func runServer(ctx context.Context, flags flags, baseURL, databaseURL string) er
 		return err
 	}
 	defer server.Close()
-	endpoints := &devEndpoints{server: server, standIns: standIns}
+	endpoints := &devEndpoints{server: server, standIns: standIns, sampleDataDone: make(chan struct{})}
 
 	group, ctx := errgroup.WithContext(ctx)
 	group.Go(func() error {
 		return server.Serve(ctx, app.Endpoint{Listener: listener, Handler: endpoints.buildHandler()})
 	})
 	group.Go(func() error {
-		if err := createSampleData(ctx, server, flags); err != nil {
+		err := createSampleData(ctx, server, flags)
+		close(endpoints.sampleDataDone)
+		if err != nil {
 			return err
 		}
-		endpoints.hasSampleData.Store(true)
 		fmt.Println("Swoop API:", baseURL)
 		// Tests run each job themselves, at the moment that they choose.
 		if !flags.usesTemporaryDatabase {

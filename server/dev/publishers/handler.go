@@ -5,7 +5,6 @@ import (
 	"crypto/sha256"
 	"fmt"
 	htmltemplate "html/template"
-	"image/jpeg"
 	"io"
 	"net/http"
 	"slices"
@@ -15,8 +14,6 @@ import (
 
 	"swoop/internal/catalog"
 )
-
-const jpegQuality = 85
 
 var (
 	feedTemplates   = template.Must(template.ParseFS(dataFiles, "data/rss.xml.tmpl", "data/atom.xml.tmpl"))
@@ -86,11 +83,12 @@ func (publishers *Publishers) serveImage(writer http.ResponseWriter, request *ht
 	}
 	writer.Header().Set("Cache-Control", "max-age=86400")
 	serveRendered(writer, request, "image/jpeg", func(body io.Writer) error {
-		stadium, err := drawStadium(club)
+		encoded, err := publishers.images.getJPEG(club)
 		if err != nil {
 			return err
 		}
-		return jpeg.Encode(body, stadium, &jpeg.Options{Quality: jpegQuality})
+		_, err = body.Write(encoded)
+		return err
 	})
 }
 

@@ -49,6 +49,7 @@ type Publishers struct {
 	startedAt time.Time
 	catalog   catalog.Catalog
 	content   content
+	images    imageCache
 
 	mutex    sync.RWMutex
 	articles []Article

@@ -19,8 +19,10 @@ const Password = "deadline-day"
 
 // Account is a sample login. Its UserID is the same in every database.
 type Account struct {
-	account.Principal
-	Email string
+	UserID      uuid.UUID
+	Role        account.Role
+	DisplayName string
+	Email       string
 }
 
 // Moderator is the sample account with account.RoleModerator.
@@ -42,6 +44,8 @@ var Members = []Account{
 	newAccount("daan", "loan_army", account.RoleUser),
 }
 
+var allAccounts = append([]Account{Moderator}, Members...)
+
 // CreateAccounts inserts the sample accounts that do not exist.
 func CreateAccounts(db *gorm.DB, now time.Time) error {
 	passwordHash, err := bcrypt.GenerateFromPassword([]byte(Password), bcrypt.MinCost)
@@ -49,7 +53,7 @@ func CreateAccounts(db *gorm.DB, now time.Time) error {
 		return err
 	}
 	var rows []map[string]any
-	for _, sample := range append([]Account{Moderator}, Members...) {
+	for _, sample := range allAccounts {
 		rows = append(rows, map[string]any{
 			"id":                sample.UserID,
 			"email":             sample.Email,
@@ -67,8 +71,18 @@ func CreateAccounts(db *gorm.DB, now time.Time) error {
 	return nil
 }
 
+// CountAccounts returns the number of sample accounts in db.
+func CountAccounts(db *gorm.DB) (accountCount int64, err error) {
+	userIDs := make([]uuid.UUID, len(allAccounts))
+	for index, sample := range allAccounts {
+		userIDs[index] = sample.UserID
+	}
+	err = db.Table("users").Where("id IN ?", userIDs).Count(&accountCount).Error
+	return accountCount, err
+}
+
 func newAccount(localPart, displayName string, role account.Role) Account {
 	email := localPart + "@example.com"
 	userID := uuid.NewSHA1(uuid.NameSpaceURL, []byte("mailto:"+email))
-	return Account{Principal: account.Principal{UserID: userID, Role: role, DisplayName: displayName}, Email: email}
+	return Account{UserID: userID, Role: role, DisplayName: displayName, Email: email}
 }

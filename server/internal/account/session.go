@@ -34,9 +34,6 @@ type Principal struct {
 	UserID    uuid.UUID
 	SessionID uuid.UUID
 	Role      Role
-	// DisplayName is empty until the member has chosen one and accepted the community rules.
-	DisplayName string
-	IsSuspended bool
 }
 
 // IsModerator reports whether the caller has RoleModerator.
@@ -61,8 +58,7 @@ func (s *Service) Authenticate(ctx context.Context, token string) (Principal, er
 	}
 	var principal Principal
 	err = s.db.WithContext(ctx).Table("sessions").
-		Select(`sessions.id AS session_id, user_id, role, coalesce(display_name, '') AS display_name,
-			suspended_at IS NOT NULL AS is_suspended`).
+		Select("sessions.id AS session_id, user_id, role").
 		Joins("JOIN users ON users.id = sessions.user_id").
 		Take(&principal, "sessions.id = ? AND expires_at > ?", sessionID, s.now()).Error
 	if errors.Is(err, gorm.ErrRecordNotFound) {

@@ -29,8 +29,9 @@ var (
 // Member is a signed-in user with a display name.
 type Member struct {
 	account.Principal
-	Email string
-	Token string
+	DisplayName string
+	Email       string
+	Token       string
 }
 
 // Fixture is an account.Service whose mail is recorded instead of sent.
@@ -68,7 +69,7 @@ func (f *Fixture) CreateMember(t testing.TB) Member {
 	require.NoError(t, err)
 	principal, err := f.Authenticate(t.Context(), session.Token)
 	require.NoError(t, err)
-	return Member{Principal: principal, Email: email, Token: session.Token}
+	return Member{Principal: principal, DisplayName: displayName, Email: email, Token: session.Token}
 }
 
 // CreateModerator signs in a new user with account.RoleModerator.
