@@ -2,6 +2,7 @@ package main
 
 import (
 	"encoding/json"
+	"fmt"
 	"time"
 
 	"github.com/spf13/cobra"
@@ -17,6 +18,9 @@ func newFeedbackCommand() *cobra.Command {
 		Short: "Print users' feedback as JSON lines, newest first",
 		Args:  cobra.NoArgs,
 		RunE: runWithDatabase(func(command *cobra.Command, _ []string, db *gorm.DB) error {
+			if limit < 1 {
+				return fmt.Errorf("--limit is %d: expected at least 1", limit)
+			}
 			messages, err := feedback.NewService(db, time.Now).ListMessages(command.Context(), limit)
 			if err != nil {
 				return err

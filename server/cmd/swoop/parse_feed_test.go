@@ -3,23 +3,11 @@ package main
 import (
 	"os"
 	"path/filepath"
-	"strings"
 	"testing"
 
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 )
-
-// executeRootCommand returns the standard output and standard error of `swoop` with arguments.
-func executeRootCommand(t *testing.T, arguments ...string) (output, errorOutput string, err error) {
-	var outputBuilder, errorBuilder strings.Builder
-	command := newRootCommand()
-	command.SetOut(&outputBuilder)
-	command.SetErr(&errorBuilder)
-	command.SetArgs(arguments)
-	err = command.ExecuteContext(t.Context())
-	return outputBuilder.String(), errorBuilder.String(), err
-}
 
 func writeFeedFile(t *testing.T) string {
 	t.Helper()
