@@ -12,7 +12,6 @@ import (
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
-	"swoop/api"
 	"swoop/internal/app/apptest"
 	"swoop/internal/clocktest"
 	"swoop/internal/database"
@@ -79,6 +78,5 @@ func TestNotifyAfterCrashSendsOneNotification(t *testing.T) {
 
 	server.RunJob(t, "notify")
 
-	response := server.SendRequest(t, apptest.Request{Path: "/v1/device/notifications", Header: deviceHeader})
-	assert.Len(t, apptest.DecodeBody[api.NotificationList](t, response).Items, 1)
+	assert.Len(t, listNotifications(t, server), 1)
 }

@@ -79,3 +79,20 @@ func TestRunStartsStartupJobs(t *testing.T) {
 
 	assert.ErrorIs(t, ctx.Err(), context.Canceled)
 }
+
+func TestRunRepeatsJobAfterPanic(t *testing.T) {
+	ctx, cancel := context.WithTimeout(t.Context(), time.Minute)
+	defer cancel()
+	var runCount atomic.Int32
+	job := scheduler.Job{Name: jobName, Interval: 20 * time.Millisecond, Run: func(context.Context) error {
+		if runCount.Add(1) == 1 {
+			panic("first run")
+		}
+		cancel()
+		return nil
+	}}
+
+	scheduler.New(databasetest.New(t), time.Now, slog.New(slog.DiscardHandler), nil, []scheduler.Job{job}).Run(ctx)
+
+	assert.ErrorIs(t, ctx.Err(), context.Canceled)
+}
