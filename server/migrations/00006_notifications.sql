@@ -12,15 +12,16 @@ CREATE TABLE devices (
 CREATE INDEX devices_session_id_index ON devices (session_id);
 
 -- The outbox. An acknowledged row stays for a day, because it counts toward the daily limit.
+-- device_id and cluster_id have no foreign keys, whose checks would cost more than the insert:
+-- their ids are never reused, and reads skip a row whose device or cluster is deleted.
 CREATE TABLE notifications (
-    device_id       bigint NOT NULL REFERENCES devices (id) ON DELETE CASCADE,
-    cluster_id      bigint NOT NULL REFERENCES clusters (id) ON DELETE CASCADE,
+    device_id       bigint NOT NULL,
+    cluster_id      bigint NOT NULL,
     user_id         uuid REFERENCES users (id) ON DELETE SET NULL,
     is_acknowledged boolean NOT NULL DEFAULT false,
     created_at      timestamptz NOT NULL,
     PRIMARY KEY (device_id, cluster_id)
 );
-CREATE INDEX notifications_cluster_id_index ON notifications (cluster_id);
 CREATE INDEX notifications_user_id_index ON notifications (user_id) WHERE user_id IS NOT NULL;
 
 -- +goose Down

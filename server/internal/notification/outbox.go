@@ -2,25 +2,18 @@ package notification
 
 import (
 	"context"
-	_ "embed"
 	"fmt"
 	"time"
 
+	"github.com/google/uuid"
 	"github.com/lib/pq"
 	"gorm.io/gorm"
 
 	"swoop/internal/cluster"
 )
 
-const (
-	dailyLimit  = 5
-	limitWindow = 24 * time.Hour
-	// maxNewsAge keeps an import of old articles from sending notifications.
-	maxNewsAge = 3 * time.Hour
-)
-
-//go:embed enqueue.sql
-var enqueueStatement string
+// maxNewsAge keeps an import of old articles from sending notifications.
+const maxNewsAge = 3 * time.Hour
 
 type prominentCluster struct {
 	ID          int64
@@ -40,8 +33,15 @@ func (s *Service) NotifyProminentClusters(ctx context.Context) error {
 	if err != nil {
 		return fmt.Errorf("list prominent clusters: %w", err)
 	}
+	if len(candidates) == 0 {
+		return nil
+	}
+	recipients, err := listRecipients(db, s.now())
+	if err != nil {
+		return err
+	}
 	for _, candidate := range candidates {
-		if err := db.Transaction(func(tx *gorm.DB) error { return notifyCluster(tx, candidate, s.now()) }); err != nil {
+		if err := db.Transaction(func(tx *gorm.DB) error { return notifyCluster(tx, candidate, recipients, s.now()) }); err != nil {
 			return fmt.Errorf("notify cluster %d: %w", candidate.ID, err)
 		}
 	}
@@ -49,7 +49,7 @@ func (s *Service) NotifyProminentClusters(ctx context.Context) error {
 }
 
 // notifyCluster sets notified and writes the outbox in one transaction, so a crash does both or neither.
-func notifyCluster(tx *gorm.DB, candidate prominentCluster, now time.Time) error {
+func notifyCluster(tx *gorm.DB, candidate prominentCluster, recipients []*recipient, now time.Time) error {
 	claim := tx.Table("clusters").Where("id = ? AND NOT notified", candidate.ID).Update("notified", true)
 	if claim.Error != nil {
 		return claim.Error
@@ -57,12 +57,16 @@ func notifyCluster(tx *gorm.DB, candidate prominentCluster, now time.Time) error
 	if claim.RowsAffected == 0 || now.Sub(candidate.LastUpdated) > maxNewsAge {
 		return nil
 	}
-	return tx.Exec(enqueueStatement, map[string]any{
-		"cluster_id":   candidate.ID,
-		"topic_ids":    candidate.TopicIDs,
-		"source_ids":   candidate.SourceIDs,
-		"now":          now,
-		"window_start": now.Add(-limitWindow),
-		"daily_limit":  dailyLimit,
-	}).Error
+	var deviceIDs pq.Int64Array
+	var userIDs []uuid.NullUUID
+	for _, recipient := range reserveRecipients(recipients, candidate) {
+		deviceIDs, userIDs = append(deviceIDs, recipient.DeviceID), append(userIDs, recipient.UserID)
+	}
+	// The join drops the id of an account that was deleted after listRecipients.
+	return tx.Exec(`
+		INSERT INTO notifications (device_id, cluster_id, user_id, created_at)
+		SELECT device_id, ?, users.id, ?
+		FROM unnest(?::bigint[], ?::uuid[]) AS recipients (device_id, user_id)
+		LEFT JOIN users ON users.id = user_id
+		ORDER BY device_id`, candidate.ID, now, deviceIDs, pq.Array(userIDs)).Error
 }

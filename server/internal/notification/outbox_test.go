@@ -94,6 +94,29 @@ func TestDailyLimitCoversAllDevicesOfUser(t *testing.T) {
 	assert.Empty(t, f.listPendingIDs(secondToken))
 }
 
+func TestDailyLimitOfUserCountsClustersThatOnlyAnotherDeviceReceivesInTheSameRun(t *testing.T) {
+	f := newFixture(t)
+	sessionID := new(f.createMember().SessionID)
+	f.createDevice(notification.Registration{SessionID: sessionID})
+	token := f.createDevice(notification.Registration{SessionID: sessionID, BlockedTopicIDs: []string{"porto"}})
+	feedtest.CreateCluster(t, f.db, feedtest.Cluster{PublishedAt: f.clock.Now().Add(-time.Hour), SourceIDs: sourceIDs})
+
+	f.exhaustDailyLimit()
+
+	assert.Empty(t, f.listPendingIDs(token))
+}
+
+func TestSignedOutDevicesDoNotShareDailyLimit(t *testing.T) {
+	f := newFixture(t)
+	f.createDevice(notification.Registration{})
+	token := f.createDevice(notification.Registration{BlockedTopicIDs: []string{"porto"}})
+	clusterID := feedtest.CreateCluster(t, f.db, feedtest.Cluster{PublishedAt: f.clock.Now().Add(-time.Hour), SourceIDs: sourceIDs})
+
+	f.exhaustDailyLimit()
+
+	assert.Equal(t, []int64{clusterID}, f.listPendingIDs(token))
+}
+
 func TestJobAppliesDeviceBlocks(t *testing.T) {
 	for name, testCase := range map[string]struct {
 		registration  notification.Registration
