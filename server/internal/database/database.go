@@ -28,7 +28,10 @@ func Open(ctx context.Context, databaseURL string, maxConnections int) (*gorm.DB
 	if err != nil {
 		return nil, err
 	}
-	pool := stdlib.OpenDB(*connectionConfig, stdlib.OptionAfterConnect(scanTimestampsAsUTC))
+	// A named prepared statement can switch to a generic plan, which ignores how common a topic or
+	// search word is. This mode plans each execution for its parameter values, in one round trip.
+	connectionConfig.DefaultQueryExecMode = pgx.QueryExecModeCacheDescribe
+	pool := stdlib.OpenDB(*connectionConfig, stdlib.OptionAfterConnect(configureConnection))
 	pool.SetMaxOpenConns(maxConnections)
 	pool.SetMaxIdleConns(maxConnections)
 	pool.SetConnMaxIdleTime(maxIdleTime)
@@ -71,11 +74,13 @@ func parseURL(databaseURL string) (*pgx.ConnConfig, error) {
 	return connectionConfig, nil
 }
 
-func scanTimestampsAsUTC(_ context.Context, connection *pgx.Conn) error {
+func configureConnection(ctx context.Context, connection *pgx.Conn) error {
 	connection.TypeMap().RegisterType(&pgtype.Type{
 		Name:  "timestamptz",
 		OID:   pgtype.TimestamptzOID,
 		Codec: &pgtype.TimestamptzCodec{ScanLocation: time.UTC},
 	})
-	return nil
+	// JIT compilation takes longer than it saves, even for the jobs' statements.
+	_, err := connection.Exec(ctx, "SET jit = off")
+	return err
 }
