@@ -10,6 +10,7 @@ import (
 	"gorm.io/gorm"
 
 	"swoop/internal/cluster"
+	"swoop/internal/database"
 )
 
 // maxNewsAge keeps an import of old articles from sending notifications.
@@ -50,16 +51,26 @@ func (s *Service) NotifyProminentClusters(ctx context.Context) error {
 
 // notifyCluster sets notified and writes the outbox in one transaction, so a crash does both or neither.
 func notifyCluster(tx *gorm.DB, candidate prominentCluster, recipients []*recipient, now time.Time) error {
-	claim := tx.Table("clusters").Where("id = ? AND NOT notified", candidate.ID).Update("notified", true)
-	if claim.Error != nil {
-		return claim.Error
+	if err := database.AcquireLock(tx, "notification:outbox"); err != nil {
+		return err
 	}
-	if claim.RowsAffected == 0 || now.Sub(candidate.LastUpdated) > maxNewsAge {
-		return nil
+	var pendingCount int64
+	if err := tx.Table("clusters").Where("id = ? AND NOT notified", candidate.ID).Count(&pendingCount).Error; err != nil || pendingCount == 0 {
+		return err
 	}
+	if now.Sub(candidate.LastUpdated) <= maxNewsAge {
+		if err := insertNotifications(tx, candidate.ID, reserveRecipients(recipients, candidate), now); err != nil {
+			return err
+		}
+	}
+	// The row is updated last, because its lock blocks the cluster's comments and tags until the commit.
+	return tx.Table("clusters").Where("id = ?", candidate.ID).Update("notified", true).Error
+}
+
+func insertNotifications(tx *gorm.DB, clusterID int64, recipients []*recipient, now time.Time) error {
 	var deviceIDs pq.Int64Array
 	var userIDs []uuid.NullUUID
-	for _, recipient := range reserveRecipients(recipients, candidate) {
+	for _, recipient := range recipients {
 		deviceIDs, userIDs = append(deviceIDs, recipient.DeviceID), append(userIDs, recipient.UserID)
 	}
 	// The join drops the id of an account that was deleted after listRecipients.
@@ -68,5 +79,5 @@ func notifyCluster(tx *gorm.DB, candidate prominentCluster, recipients []*recipi
 		SELECT device_id, ?, users.id, ?
 		FROM unnest(?::bigint[], ?::uuid[]) AS recipients (device_id, user_id)
 		LEFT JOIN users ON users.id = user_id
-		ORDER BY device_id`, candidate.ID, now, deviceIDs, pq.Array(userIDs)).Error
+		ORDER BY device_id`, clusterID, now, deviceIDs, pq.Array(userIDs)).Error
 }
