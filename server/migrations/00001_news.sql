@@ -59,6 +59,10 @@ CREATE TABLE clusters (
     -- source_ids and article_count cover enabled sources: they are empty and 0 when all are disabled.
     source_ids       text[] NOT NULL,
     article_count    integer NOT NULL CHECK (article_count >= 0),
+    -- The best article of each of source_ids, then the others, so a list reads only those that it sends.
+    article_ids      bigint[] NOT NULL DEFAULT '{}',
+    -- An array of cluster.SourceFee.
+    fees             json NOT NULL DEFAULT '[]',
     comment_count    integer NOT NULL DEFAULT 0 CHECK (comment_count >= 0),
     tag_count        integer NOT NULL DEFAULT 0 CHECK (tag_count >= 0),
     first_seen       timestamptz NOT NULL,
@@ -91,9 +95,6 @@ CREATE TABLE articles (
     published_at timestamptz NOT NULL,
     -- Higher when the title names the deal's person and club; 0 for a teaser.
     specificity  smallint NOT NULL DEFAULT 0,
-    stage        text CHECK (stage IN ('rumour', 'negotiating', 'agreed', 'confirmed', 'cancelled')),
-    fee_amount   bigint CHECK (fee_amount > 0),
-    fee_currency text CHECK ((fee_currency IS NULL) = (fee_amount IS NULL)),
     -- headline.Analysis, from which clusters are matched and summarized.
     analysis     json NOT NULL DEFAULT '{}'
 );

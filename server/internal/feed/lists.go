@@ -107,6 +107,6 @@ func (s *Service) loadPage(ctx context.Context, query *gorm.DB, request paginati
 	if err != nil {
 		return pagination.Page[Cluster]{}, err
 	}
-	page.Items, err = s.loadDetails(ctx, page.Items)
+	page.Items, err = s.loadDetails(ctx, page.Items, 0)
 	return page, err
 }

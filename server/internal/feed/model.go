@@ -6,6 +6,7 @@ import (
 
 	"github.com/lib/pq"
 
+	"swoop/internal/cluster"
 	"swoop/internal/topic"
 )
 
@@ -23,7 +24,6 @@ type Source struct {
 // Article is a row of articles with its source.
 type Article struct {
 	ID          int64
-	ClusterID   int64
 	SourceID    string
 	Source      Source `gorm:"-"`
 	Title       string
@@ -31,17 +31,17 @@ type Article struct {
 	URL         string
 	ImageURL    *string
 	PublishedAt time.Time
-	Specificity int
-	Stage       string
-	FeeAmount   int64
-	FeeCurrency string
 }
 
 // Cluster is a row of clusters with its topics and the articles of its enabled sources.
 type Cluster struct {
-	ID             int64
-	PersonName     *string
-	TopicIDs       pq.StringArray `gorm:"type:text[]"`
+	ID         int64
+	PersonName *string
+	TopicIDs   pq.StringArray `gorm:"type:text[]"`
+	// SourceIDs is in the order of the sources' first articles.
+	SourceIDs      pq.StringArray      `gorm:"type:text[]"`
+	ArticleIDs     pq.Int64Array       `gorm:"type:bigint[]"`
+	Fees           []cluster.SourceFee `gorm:"serializer:json"`
 	CommentCount   int
 	FirstSeen      time.Time
 	LastUpdated    time.Time
@@ -49,8 +49,15 @@ type Cluster struct {
 	Stage          string
 	StageArticleID int64
 
-	Topics      []topic.Topic `gorm:"-"`
-	Coverage    Coverage      `gorm:"-"`
-	Importance  float64       `gorm:"-"`
-	IsProminent bool          `gorm:"-"`
+	Topics []topic.Topic `gorm:"-"`
+	// Articles holds one article per source, best first. GetCluster appends the sources' others.
+	Articles     []*Article `gorm:"-"`
+	StageArticle *Article   `gorm:"-"`
+	Importance   float64    `gorm:"-"`
+	IsProminent  bool       `gorm:"-"`
+}
+
+// listArticleIDs returns the best article of each source, then at most otherArticleCount others.
+func (c Cluster) listArticleIDs(otherArticleCount int) []int64 {
+	return c.ArticleIDs[:min(len(c.ArticleIDs), len(c.SourceIDs)+otherArticleCount)]
 }

@@ -16,6 +16,9 @@ import (
 // RescoreInterval is the period at which importance is recomputed.
 const RescoreInterval = 10 * time.Minute
 
+// maxOtherArticles bounds the size of GetCluster's result.
+const maxOtherArticles = 100
+
 // ErrClusterNotFound reports a cluster that does not exist or has no enabled source.
 var ErrClusterNotFound = apperror.New(apperror.NotFound, "not_found", "This story is no longer available.")
 
@@ -42,7 +45,7 @@ func (s *Service) ListSources(ctx context.Context) ([]Source, error) {
 
 // GetCluster returns one cluster of any age, or ErrClusterNotFound.
 func (s *Service) GetCluster(ctx context.Context, clusterID int64) (Cluster, error) {
-	clusters, err := s.FindClusters(ctx, []int64{clusterID})
+	clusters, err := s.findClusters(ctx, []int64{clusterID}, maxOtherArticles)
 	if err != nil {
 		return Cluster{}, err
 	}
@@ -54,6 +57,10 @@ func (s *Service) GetCluster(ctx context.Context, clusterID int64) (Cluster, err
 
 // FindClusters returns the clusters of clusterIDs that exist, most important first.
 func (s *Service) FindClusters(ctx context.Context, clusterIDs []int64) ([]Cluster, error) {
+	return s.findClusters(ctx, clusterIDs, 0)
+}
+
+func (s *Service) findClusters(ctx context.Context, clusterIDs []int64, otherArticleCount int) ([]Cluster, error) {
 	if len(clusterIDs) == 0 {
 		return nil, nil
 	}
@@ -62,18 +69,18 @@ func (s *Service) FindClusters(ctx context.Context, clusterIDs []int64) ([]Clust
 	if err != nil {
 		return nil, fmt.Errorf("find clusters %v: %w", clusterIDs, err)
 	}
-	return s.loadDetails(ctx, rows)
+	return s.loadDetails(ctx, rows, otherArticleCount)
 }
 
 // loadDetails sets the derived fields of rows, and omits the clusters with no enabled source.
-func (s *Service) loadDetails(ctx context.Context, rows []Cluster) ([]Cluster, error) {
-	var clusterIDs []int64
+func (s *Service) loadDetails(ctx context.Context, rows []Cluster, otherArticleCount int) ([]Cluster, error) {
+	var articleIDs []int64
 	var topicIDs []string
 	for _, row := range rows {
-		clusterIDs = append(clusterIDs, row.ID)
+		articleIDs = append(append(articleIDs, row.StageArticleID), row.listArticleIDs(otherArticleCount)...)
 		topicIDs = append(topicIDs, row.TopicIDs...)
 	}
-	articlesByClusterID, err := s.findArticles(ctx, clusterIDs)
+	articlesByID, err := s.findArticles(ctx, articleIDs)
 	if err != nil {
 		return nil, err
 	}
@@ -86,21 +93,26 @@ func (s *Service) loadDetails(ctx context.Context, rows []Cluster) ([]Cluster, e
 
 	clusters := make([]Cluster, 0, len(rows))
 	for _, row := range rows {
-		if len(articlesByClusterID[row.ID]) == 0 {
+		for _, articleID := range row.listArticleIDs(otherArticleCount) {
+			if article := articlesByID[articleID]; article != nil {
+				row.Articles = append(row.Articles, article)
+			}
+		}
+		if len(row.Articles) == 0 {
 			continue
 		}
 		for _, topicID := range row.TopicIDs {
 			row.Topics = append(row.Topics, topicsByID[topicID])
 		}
-		row.Coverage = buildCoverage(row, articlesByClusterID[row.ID])
+		row.StageArticle = articlesByID[row.StageArticleID]
 		row.Importance = cluster.ComputeImportance(row.RankScore, scoredAt)
-		row.IsProminent = cluster.IsProminent(row.Importance, len(row.Coverage.BestArticles))
+		row.IsProminent = cluster.IsProminent(row.Importance, len(row.SourceIDs))
 		clusters = append(clusters, row)
 	}
 	return clusters, nil
 }
 
-func (s *Service) findArticles(ctx context.Context, clusterIDs []int64) (map[int64][]Article, error) {
+func (s *Service) findArticles(ctx context.Context, articleIDs pq.Int64Array) (map[int64]*Article, error) {
 	sources, err := s.ListSources(ctx)
 	if err != nil {
 		return nil, err
@@ -109,16 +121,16 @@ func (s *Service) findArticles(ctx context.Context, clusterIDs []int64) (map[int
 	for _, source := range sources {
 		sourcesByID[source.ID] = source
 	}
-	var articles []Article
-	if err := s.db.WithContext(ctx).Where("cluster_id = ANY(?)", pq.Int64Array(clusterIDs)).Find(&articles).Error; err != nil {
-		return nil, fmt.Errorf("find articles of %d clusters: %w", len(clusterIDs), err)
+	var articles []*Article
+	if err := s.db.WithContext(ctx).Where("id = ANY(?)", articleIDs).Find(&articles).Error; err != nil {
+		return nil, fmt.Errorf("find %d articles: %w", len(articleIDs), err)
 	}
-	articlesByClusterID := map[int64][]Article{}
+	articlesByID := make(map[int64]*Article, len(articles))
 	for _, article := range articles {
 		if source, isEnabled := sourcesByID[article.SourceID]; isEnabled {
 			article.Source = source
-			articlesByClusterID[article.ClusterID] = append(articlesByClusterID[article.ClusterID], article)
+			articlesByID[article.ID] = article
 		}
 	}
-	return articlesByClusterID, nil
+	return articlesByID, nil
 }

@@ -1,6 +1,7 @@
 package feed_test
 
 import (
+	"errors"
 	"testing"
 	"time"
 
@@ -56,8 +57,21 @@ func TestGetClusterOmitsArticlesOfDisabledSource(t *testing.T) {
 	cluster, err := f.GetCluster(t.Context(), clusterID)
 
 	require.NoError(t, err)
-	require.Len(t, cluster.Coverage.BestArticles, 1)
-	assert.Equal(t, "b", cluster.Coverage.BestArticles[0].Source.ID)
+	require.Len(t, cluster.Articles, 1)
+	assert.Equal(t, "b", cluster.Articles[0].Source.ID)
+}
+
+func TestOnlyGetClusterIncludesSecondArticleOfSource(t *testing.T) {
+	f := newFixture(t)
+	clusterID := f.createCluster(0, feedtest.Cluster{SourceIDs: []string{"a", "b", "a"}})
+	f.executeSQL("UPDATE clusters SET source_ids = '{a,b}'")
+
+	detail, detailError := f.GetCluster(t.Context(), clusterID)
+	listed, listError := f.FindClusters(t.Context(), []int64{clusterID})
+
+	require.NoError(t, errors.Join(detailError, listError))
+	require.Len(t, detail.Articles, 3)
+	assert.Equal(t, detail.Articles[:2], listed[0].Articles)
 }
 
 func TestGetClusterRejectsClusterWithNoEnabledSource(t *testing.T) {

@@ -5,12 +5,10 @@ import (
 	"strconv"
 
 	"swoop/api"
+	"swoop/internal/cluster"
 	"swoop/internal/feed"
 	"swoop/internal/pagination"
 )
-
-// maxOtherArticles bounds the size of a getCluster response.
-const maxOtherArticles = 100
 
 func (s *server) GetFeed(ctx context.Context, request api.GetFeedRequestObject) (api.GetFeedResponseObject, error) {
 	pageRequest := pagination.NewRequest(request.Params.Cursor, request.Params.Limit)
@@ -43,10 +41,7 @@ func (s *server) GetCluster(ctx context.Context, request api.GetClusterRequestOb
 	if err != nil {
 		return nil, err
 	}
-	otherArticles := cluster.Coverage.OtherArticles[:min(len(cluster.Coverage.OtherArticles), maxOtherArticles)]
-	response := convertCluster(cluster)
-	response.Articles = append(response.Articles, mapSlice(otherArticles, convertArticle)...)
-	return api.GetCluster200JSONResponse(response), nil
+	return api.GetCluster200JSONResponse(convertCluster(cluster)), nil
 }
 
 func (s *server) ListSources(ctx context.Context, _ api.ListSourcesRequestObject) (api.ListSourcesResponseObject, error) {
@@ -66,31 +61,30 @@ func parseClusterID(clusterID api.ClusterID) (int64, error) {
 }
 
 func convertCluster(cluster feed.Cluster) api.Cluster {
-	coverage := cluster.Coverage
 	converted := api.Cluster{
 		ID:            strconv.FormatInt(cluster.ID, 10),
 		PersonName:    cluster.PersonName,
 		Topics:        mapSlice(cluster.Topics, convertTopic),
-		Articles:      mapSlice(coverage.BestArticles, convertArticle),
-		ArticleCount:  len(coverage.BestArticles) + len(coverage.OtherArticles),
-		FirstSourceID: coverage.FirstSourceID,
+		Articles:      mapSlice(cluster.Articles, convertArticle),
+		ArticleCount:  len(cluster.ArticleIDs),
+		FirstSourceID: cluster.SourceIDs[0],
 		FirstSeen:     cluster.FirstSeen,
 		LastUpdated:   cluster.LastUpdated,
 		Importance:    cluster.Importance,
 		IsProminent:   cluster.IsProminent,
 		CommentCount:  cluster.CommentCount,
-		Fees:          mapSlice(coverage.FeeArticles, convertFee),
+		Fees:          mapSlice(cluster.Fees, convertFee),
 	}
 	if cluster.Stage != "" {
 		converted.Stage = new(api.Stage(cluster.Stage))
 	}
-	if coverage.StageArticle != nil {
-		converted.StageArticle = new(convertArticle(*coverage.StageArticle))
+	if cluster.StageArticle != nil {
+		converted.StageArticle = new(convertArticle(cluster.StageArticle))
 	}
 	return converted
 }
 
-func convertArticle(article feed.Article) api.Article {
+func convertArticle(article *feed.Article) api.Article {
 	return api.Article{
 		ID:          strconv.FormatInt(article.ID, 10),
 		Source:      convertSource(article.Source),
@@ -102,8 +96,8 @@ func convertArticle(article feed.Article) api.Article {
 	}
 }
 
-func convertFee(article feed.Article) api.ReportedFee {
-	return api.ReportedFee{SourceID: article.SourceID, Amount: article.FeeAmount, Currency: article.FeeCurrency}
+func convertFee(fee cluster.SourceFee) api.ReportedFee {
+	return api.ReportedFee{SourceID: fee.SourceID, Amount: fee.Amount, Currency: fee.Currency}
 }
 
 func convertSource(source feed.Source) api.Source {

@@ -43,7 +43,7 @@ type testPublisher struct {
 	requestCount atomic.Int32
 }
 
-func newTestPublisher(t testing.TB, sourceID string) *testPublisher {
+func newTestPublisher(t *testing.T, sourceID string) *testPublisher {
 	publisher := &testPublisher{}
 	publisher.serveItems()
 	server := httptest.NewServer(http.HandlerFunc(func(writer http.ResponseWriter, request *http.Request) {
@@ -77,14 +77,14 @@ func (publisher *testPublisher) serveResponse(statusCode int, body string) {
 
 // fixture is a Service with the sources "alpha", "beta" and "gamma".
 type fixture struct {
-	t                  testing.TB
+	t                  *testing.T
 	db                 *gorm.DB
 	clock              *clocktest.Clock
 	service            *Service
 	alpha, beta, gamma *testPublisher
 }
 
-func newFixture(t testing.TB) *fixture {
+func newFixture(t *testing.T) *fixture {
 	t.Helper()
 	f := &fixture{
 		t: t, db: databasetest.New(t), clock: clocktest.New(),

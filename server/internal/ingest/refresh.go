@@ -8,8 +8,6 @@ import (
 	"github.com/lib/pq"
 	"gorm.io/gorm"
 	"gorm.io/gorm/clause"
-
-	"swoop/internal/cluster"
 )
 
 // refreshChunkSize bounds the number of clusters whose articles are in memory at once.
@@ -56,7 +54,7 @@ func refreshClusterChunk(tx *gorm.DB, clusterIDs pq.Int64Array) error {
 	}
 	rows := make([]clusterRow, 0, len(articlesByClusterID))
 	for clusterID, articles := range articlesByClusterID {
-		rows = append(rows, newClusterRow(clusterID, summarizeEnabledArticles(articles), activityByClusterID[clusterID]))
+		rows = append(rows, newClusterRow(clusterID, articles, activityByClusterID[clusterID]))
 	}
 	if err := setSearchVectors(tx, rows, articlesByClusterID); err != nil {
 		return err
@@ -74,18 +72,4 @@ func lockClusterActivity(tx *gorm.DB, clusterIDs pq.Int64Array) (map[int64]clust
 		activityByClusterID[activity.ID] = activity
 	}
 	return activityByClusterID, err
-}
-
-// summarizeEnabledArticles returns only the time range when every source is disabled.
-func summarizeEnabledArticles(articles []*storedArticle) cluster.Summary {
-	var enabledArticles []cluster.Article
-	for _, article := range articles {
-		if article.isEnabled {
-			enabledArticles = append(enabledArticles, article.Article)
-		}
-	}
-	if len(enabledArticles) == 0 {
-		return cluster.Summary{FirstSeen: articles[0].PublishedAt, LastUpdated: articles[len(articles)-1].PublishedAt}
-	}
-	return cluster.Summarize(enabledArticles)
 }

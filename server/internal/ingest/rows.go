@@ -20,16 +20,13 @@ type articleRow struct {
 	ImageURL    *string
 	PublishedAt time.Time
 	Specificity int
-	Stage       *headline.Stage
-	FeeAmount   *int64
-	FeeCurrency *string
 	Analysis    headline.Analysis `gorm:"serializer:json"`
 }
 
 func (articleRow) TableName() string { return "articles" }
 
 func newArticleRow(candidate *candidate, clusterID int64, analysis headline.Analysis) articleRow {
-	row := articleRow{
+	return articleRow{
 		ClusterID:   clusterID,
 		SourceID:    candidate.sourceFeed.SourceID,
 		Title:       candidate.Title,
@@ -39,13 +36,8 @@ func newArticleRow(candidate *candidate, clusterID int64, analysis headline.Anal
 		ImageURL:    convertZeroToNil(candidate.ImageURL),
 		PublishedAt: candidate.PublishedAt,
 		Specificity: analysis.Specificity,
-		Stage:       convertZeroToNil(analysis.Stage),
 		Analysis:    analysis,
 	}
-	if analysis.Fee != nil {
-		row.FeeAmount, row.FeeCurrency = &analysis.Fee.Amount, &analysis.Fee.Currency
-	}
-	return row
 }
 
 // clusterRow holds the columns that derive from a cluster's articles. It omits comment_count,
@@ -58,6 +50,8 @@ type clusterRow struct {
 	TopicIDs       pq.StringArray `gorm:"column:topic_ids;type:text[]"`
 	SourceIDs      pq.StringArray `gorm:"column:source_ids;type:text[]"`
 	ArticleCount   int
+	ArticleIDs     pq.Int64Array       `gorm:"column:article_ids;type:bigint[]"`
+	Fees           []cluster.SourceFee `gorm:"serializer:json"`
 	FirstSeen      time.Time
 	LastUpdated    time.Time
 	RankScore      float64
@@ -75,7 +69,18 @@ type clusterActivity struct {
 	TagCount     int
 }
 
-func newClusterRow(clusterID int64, summary cluster.Summary, activity clusterActivity) clusterRow {
+// newClusterRow summarizes the articles of enabled sources. It keeps only the time range when there are none.
+func newClusterRow(clusterID int64, articles []*storedArticle, activity clusterActivity) clusterRow {
+	var enabledArticles []cluster.Article
+	for _, article := range articles {
+		if article.isEnabled {
+			enabledArticles = append(enabledArticles, article.Article)
+		}
+	}
+	summary := cluster.Summary{FirstSeen: articles[0].PublishedAt, LastUpdated: articles[len(articles)-1].PublishedAt}
+	if len(enabledArticles) > 0 {
+		summary = cluster.Summarize(enabledArticles)
+	}
 	return clusterRow{
 		ID:           clusterID,
 		PersonKey:    convertZeroToNil(summary.PersonKey),
@@ -85,6 +90,8 @@ func newClusterRow(clusterID int64, summary cluster.Summary, activity clusterAct
 		TopicIDs:       append(pq.StringArray{}, summary.TopicIDs...),
 		SourceIDs:      append(pq.StringArray{}, summary.SourceIDs...),
 		ArticleCount:   summary.ArticleCount,
+		ArticleIDs:     cluster.RankArticles(enabledArticles, summary.Stage),
+		Fees:           cluster.ListSourceFees(enabledArticles),
 		FirstSeen:      summary.FirstSeen,
 		LastUpdated:    summary.LastUpdated,
 		Stage:          convertZeroToNil(summary.Stage),

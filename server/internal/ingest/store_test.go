@@ -36,11 +36,22 @@ func TestPollStoresStageAndFee(t *testing.T) {
 
 	f.runPoll()
 
-	article := f.listArticles()[0]
-	assert.Equal(t, new(headline.StageAgreed), article.Stage)
-	assert.Equal(t, new(int64(58_000_000)), article.FeeAmount)
-	assert.Equal(t, new("GBP"), article.FeeCurrency)
-	assert.Equal(t, &article.ID, f.getOnlyCluster().StageArticleID)
+	actual := f.getOnlyCluster()
+	assert.Equal(t, new(headline.StageAgreed), actual.Stage)
+	assert.Equal(t, &f.listArticles()[0].ID, actual.StageArticleID)
+	assert.Equal(t, []cluster.SourceFee{{SourceID: "alpha", Fee: headline.Fee{Amount: 58_000_000, Currency: "GBP"}}}, actual.Fees)
+}
+
+func TestPollOrdersSourcesByTimeAndArticlesByRank(t *testing.T) {
+	f := newFixture(t)
+	f.beta.serveItems(f.buildItem(varelaTalksTitle, 2*time.Hour))
+	f.alpha.serveItems(f.buildItem(varelaAgreedTitle, time.Hour))
+
+	f.runPoll()
+
+	actual := f.getOnlyCluster()
+	assert.Equal(t, pq.StringArray{"beta", "alpha"}, actual.SourceIDs)
+	assert.Equal(t, pq.Int64Array{2, 1}, actual.ArticleIDs)
 }
 
 func TestPollIndexesTitleWordsAndClubAliasesForSearch(t *testing.T) {

@@ -10,8 +10,8 @@ import (
 
 	"swoop/api"
 	"swoop/internal/app/apptest"
-	"swoop/internal/cluster"
 	"swoop/internal/community"
+	"swoop/internal/feed/feedtest"
 	"swoop/internal/realtime/realtimetest"
 )
 
@@ -19,7 +19,6 @@ import (
 const ClusterTitle = "Northside agree a fee for Tiago Varela"
 
 const insertCatalogSQL = `
-	INSERT INTO sources (id, name, domain, language) VALUES ('test-source', 'Test Source', 'source.example', 'en');
 	INSERT INTO topics (id, name, kind, search_phrases, popularity_rank) VALUES
 		('eastside', 'Atlético Eastside', 'club', '{atletico eastside,the herons,rovers}', 1),
 		('northside', 'Northside Rovers', 'club', '{northside rovers,rovers}', 2),
@@ -53,19 +52,8 @@ func (f *Fixture) CreateMember() *Client {
 // CreateCluster inserts a cluster about "test-player" and "northside".
 func (f *Fixture) CreateCluster() community.Target {
 	f.t.Helper()
-	now := f.Clock.Now()
-	rankScore := cluster.ComputeRankScore(cluster.RankInput{ArticleCount: 1, SourceCount: 1, FirstSeen: now})
-	var clusterID int64
-	require.NoError(f.t, f.DB.Raw(`
-		WITH new_cluster AS (
-			INSERT INTO clusters (topic_ids, source_ids, article_count, first_seen, last_updated, rank_score)
-			VALUES ('{test-player,northside}', '{test-source}', 1, ?, ?, ?) RETURNING id, first_seen
-		)
-		INSERT INTO articles (cluster_id, source_id, title, url, url_hash, published_at)
-		SELECT id, 'test-source', ?, 'https://source.example/' || id, sha256(uuid_send(gen_random_uuid())), first_seen
-		FROM new_cluster RETURNING cluster_id`,
-		now, now, rankScore, ClusterTitle).Scan(&clusterID).Error)
-	return community.Target{ClusterID: &clusterID}
+	input := feedtest.Cluster{Title: ClusterTitle, PublishedAt: f.Clock.Now(), TopicIDs: []string{"test-player", "northside"}}
+	return community.Target{ClusterID: new(feedtest.CreateCluster(f.t, f.DB, input))}
 }
 
 // JoinRoom opens a WebSocket in the room of target.

@@ -66,5 +66,8 @@ func CreateCluster(t testing.TB, db *gorm.DB, input Cluster) int64 {
 			FROM new_cluster, unnest(source_ids) AS source_id
 		)
 		SELECT id FROM new_cluster`, values).Scan(&clusterID).Error)
+	require.NoError(t, db.Exec(`
+		UPDATE clusters SET article_ids = ARRAY(SELECT id FROM articles WHERE cluster_id = clusters.id ORDER BY id)
+		WHERE id = ?`, clusterID).Error)
 	return clusterID
 }
