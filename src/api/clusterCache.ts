@@ -1,5 +1,6 @@
 import type { InfiniteData, QueryClient, QueryKey } from '@tanstack/react-query';
 import type { Cluster, ClusterPage } from './generated/api.schemas';
+import { flattenPages } from './pages';
 
 export const FEED_SEGMENTS = ['top', 'following', 'doneDeals'] as const;
 
@@ -13,19 +14,13 @@ export const clusterKeys = {
   detail: (clusterId: string) => ['cluster', clusterId],
 };
 
-/** A cluster whose score changed between two requests can be on both pages; it keeps its first position. */
-export function flattenClusterPages({ pages }: ClusterPages): Cluster[] {
-  const clusters = pages.flatMap(page => page.items);
-  return [...new Map(clusters.map(cluster => [cluster.id, cluster])).values()];
-}
-
 export function getListedClusters(
   queryClient: QueryClient,
   queryKey: QueryKey = clusterKeys.lists,
 ): Cluster[] {
   return queryClient
     .getQueriesData<ClusterPages>({ queryKey })
-    .flatMap(([, data]) => (data ? flattenClusterPages(data) : []));
+    .flatMap(([, data]) => (data ? flattenPages(data) : []));
 }
 
 /** Applies `changes` to the cluster in every cached list, without moving it. */

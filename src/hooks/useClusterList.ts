@@ -6,7 +6,8 @@ import {
   type UseInfiniteQueryResult,
 } from '@tanstack/react-query';
 import { listClusters, type Cluster, type ClusterPage, type ListClustersParams } from '../api';
-import { clusterKeys, flattenClusterPages } from '../api/clusterCache';
+import { clusterKeys } from '../api/clusterCache';
+import { flattenPages } from '../api/pages';
 
 /** What ClusterList needs of a query. */
 export type ClusterListQuery = Pick<
@@ -29,7 +30,7 @@ export function buildClusterListOptions(queryKey: QueryKey, fetchPage: FetchClus
     queryFn: ({ pageParam, signal }) => fetchPage(signal, pageParam ?? undefined),
     initialPageParam: null as string | null,
     getNextPageParam: page => page.nextCursor,
-    select: flattenClusterPages,
+    select: flattenPages<Cluster>,
   });
 }
 

@@ -19,7 +19,6 @@ import { buildClusterListOptions, type ClusterListQuery } from './useClusterList
 import { useContentFilters } from './useContentFilters';
 import { useIsOnline } from './useIsOnline';
 
-const PAGE_SIZE = 50;
 export const FEED_POLL_INTERVAL_MS = 60_000;
 
 interface FeedOptions {
@@ -46,8 +45,8 @@ export function useFeed({ segment, topicIds, isActive, isScrolledRef }: FeedOpti
 
   function fetchPage(signal: AbortSignal, cursor?: string) {
     return segment === 'doneDeals'
-      ? listClusters({ stage: 'confirmed', cursor, limit: PAGE_SIZE }, { signal })
-      : getFeed({ topicIds, cursor, limit: PAGE_SIZE }, { signal });
+      ? listClusters({ stage: 'confirmed', cursor }, { signal })
+      : getFeed({ topicIds, cursor }, { signal });
   }
 
   const list = useInfiniteQuery({

@@ -57,6 +57,7 @@ function persistFeed(queryClient: QueryClient, storage: AsyncStorage, segment: F
     storage,
     key: segment,
     deserialize: parseStoredFeed,
+    throttleTime: 0,
   });
   const options = { queryClient, persister, buster: FORMAT_VERSION };
 

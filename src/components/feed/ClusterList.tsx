@@ -122,7 +122,7 @@ export function ClusterList({
         ListEmptyComponent={renderEmptyState()}
         ListFooterComponent={<ListFooter query={query} />}
         onEndReached={() => loadNextPage(query)}
-        onEndReachedThreshold={2}
+        onEndReachedThreshold={1}
         refreshControl={refreshControl}
         maintainVisibleContentPosition={CONTENT_POSITION_OPTIONS}
         keyboardDismissMode="on-drag"
