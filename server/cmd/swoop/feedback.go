@@ -37,7 +37,5 @@ func newFeedbackCommand() *cobra.Command {
 	}
 	listCommand.Flags().IntVar(&limit, "limit", 100, "maximum number of messages")
 
-	command := &cobra.Command{Use: "feedback", Short: "Read users' feedback"}
-	command.AddCommand(listCommand)
-	return command
+	return newCommandGroup("feedback", "Read users' feedback", listCommand)
 }

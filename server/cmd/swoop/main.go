@@ -38,3 +38,16 @@ func newRootCommand() *cobra.Command {
 	)
 	return root
 }
+
+// newCommandGroup returns a parent of subcommands. Without Args and RunE, cobra answers a misspelt
+// subcommand with the help text and exit status 0.
+func newCommandGroup(name, description string, subcommands ...*cobra.Command) *cobra.Command {
+	group := &cobra.Command{
+		Use:   name,
+		Short: description,
+		Args:  cobra.NoArgs,
+		RunE:  func(command *cobra.Command, _ []string) error { return command.Help() },
+	}
+	group.AddCommand(subcommands...)
+	return group
+}

@@ -14,14 +14,12 @@ import (
 )
 
 func newSourcesCommand() *cobra.Command {
-	command := &cobra.Command{Use: "sources", Short: "Inspect and change the sources that the server polls"}
-	command.AddCommand(
+	return newCommandGroup("sources", "Inspect and change the sources that the server polls",
 		newListSourcesCommand(),
 		newAddSourceCommand(),
 		newSetSourceEnabledCommand("disable", "Stop polling a source and remove its articles from the API", false),
 		newSetSourceEnabledCommand("enable", "Resume polling a source and restore its articles", true),
 	)
-	return command
 }
 
 func newListSourcesCommand() *cobra.Command {

@@ -10,9 +10,7 @@ import (
 )
 
 func newTopicsCommand() *cobra.Command {
-	command := &cobra.Command{Use: "topics", Short: "Extend the topics that headlines are matched against"}
-	command.AddCommand(newAddTopicCommand())
-	return command
+	return newCommandGroup("topics", "Extend the topics that headlines are matched against", newAddTopicCommand())
 }
 
 func newAddTopicCommand() *cobra.Command {

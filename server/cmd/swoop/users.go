@@ -10,8 +10,11 @@ import (
 )
 
 func newUsersCommand() *cobra.Command {
-	users := &cobra.Command{Use: "users", Short: "Manage accounts"}
-	users.AddCommand(&cobra.Command{
+	return newCommandGroup("users", "Manage accounts", newSetRoleCommand())
+}
+
+func newSetRoleCommand() *cobra.Command {
+	return &cobra.Command{
 		Use:     "set-role EMAIL user|moderator",
 		Short:   "Appoint or remove a moderator, with immediate effect",
 		Example: "  swoop users set-role sam@example.com moderator",
@@ -24,6 +27,5 @@ func newUsersCommand() *cobra.Command {
 			_, err := fmt.Fprintf(command.OutOrStdout(), "%s now has the role %s\n", email, role)
 			return err
 		}),
-	})
-	return users
+	}
 }
