@@ -2,6 +2,7 @@
 package mail
 
 import (
+	"cmp"
 	"context"
 	"crypto/rand"
 	"errors"
@@ -85,13 +86,13 @@ func (s *Sender) Send(ctx context.Context, message Message) error {
 	deliver := func(from string, _ []string, content io.WriterTo) error {
 		return s.deliverMessage(ctx, from, message.To, content)
 	}
-	if err := gomail.Send(gomail.SendFunc(deliver), s.composeMessage(message)); err != nil {
-		if ctx.Err() != nil {
-			err = ctx.Err()
-		}
-		return fmt.Errorf("send mail through %s:%d: %w", s.options.Host, s.options.Port, err)
+	err := gomail.Send(gomail.SendFunc(deliver), s.composeMessage(message))
+	if err == nil {
+		return nil
 	}
-	return nil
+	// A server's reply can quote the recipient, and the caller logs the error.
+	redactedError := errors.New(strings.ReplaceAll(err.Error(), message.To, "RECIPIENT"))
+	return fmt.Errorf("send mail through %s:%d: %w", s.options.Host, s.options.Port, cmp.Or(ctx.Err(), redactedError))
 }
 
 func (s *Sender) composeMessage(message Message) *gomail.Message {

@@ -43,7 +43,7 @@ type delivery struct {
 	ClientName, Username, Recipient string
 }
 
-// startTLSServer starts an SMTP server that offers a login only after encryption.
+// startTLSServer starts an SMTP server that requires a login, which it offers only after encryption.
 func startTLSServer(t *testing.T, tlsMode mail.TLSMode) (mail.Options, <-chan delivery) {
 	t.Helper()
 	deliveries := make(chan delivery, 1)
@@ -87,6 +87,9 @@ func (s *loginSession) Auth(string) (sasl.Server, error) {
 }
 
 func (s *loginSession) Rcpt(recipient string, _ *smtp.RcptOptions) error {
+	if s.username == "" {
+		return &smtp.SMTPError{Code: 554, Message: "<" + recipient + ">: Relay access denied"}
+	}
 	s.recipient = recipient
 	return nil
 }

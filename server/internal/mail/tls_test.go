@@ -35,3 +35,10 @@ func TestSendRejectsCertificateOfAnotherHost(t *testing.T) {
 
 	assert.ErrorContains(t, sendMessage(t, options), "failed to verify certificate")
 }
+
+func TestSendRedactsRecipientInError(t *testing.T) {
+	options, _ := startTLSServer(t, mail.TLSStartTLS)
+	options.Username, options.Password = "", ""
+
+	assert.ErrorContains(t, sendMessage(t, options), "<RECIPIENT>: Relay access denied")
+}
