@@ -3,87 +3,16 @@ package publishers
 import (
 	"image/jpeg"
 	"io"
-	"log/slog"
-	"net/http"
-	"net/http/httptest"
 	"os"
 	"path/filepath"
-	"sync/atomic"
 	"testing"
 	"time"
 
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
-	"gorm.io/gorm"
 
-	"swoop/internal/catalogstore"
-	"swoop/internal/clocktest"
-	"swoop/internal/cluster"
 	"swoop/internal/database/databasetest"
-	"swoop/internal/ingest"
 )
-
-// fixture serves successive Publishers under one base URL, as restarts of the dev server do.
-type fixture struct {
-	t       *testing.T
-	clock   *clocktest.Clock
-	server  *httptest.Server
-	current atomic.Pointer[Publishers]
-}
-
-func newFixture(t *testing.T) *fixture {
-	f := &fixture{t: t, clock: clocktest.New()}
-	f.server = httptest.NewServer(http.HandlerFunc(func(writer http.ResponseWriter, request *http.Request) {
-		f.current.Load().Handler().ServeHTTP(writer, request)
-	}))
-	t.Cleanup(f.server.Close)
-	return f
-}
-
-func (f *fixture) startPublishers(options Options) *Publishers {
-	f.t.Helper()
-	options.BaseURL, options.Now = f.server.URL, f.clock.Now
-	publishers, err := New(options)
-	require.NoError(f.t, err)
-	f.current.Store(publishers)
-	return publishers
-}
-
-func (f *fixture) runPoll(db *gorm.DB) {
-	f.t.Helper()
-	require.NoError(f.t, catalogstore.Load(f.t.Context(), db, f.current.Load().Catalog()))
-	require.NoError(f.t, ingest.NewService(db, f.clock.Now, f.server.Client(), slog.Default()).Poll(f.t.Context()))
-}
-
-func (f *fixture) fetchBody(url string) io.Reader {
-	f.t.Helper()
-	recorder := httptest.NewRecorder()
-	f.current.Load().Handler().ServeHTTP(recorder, httptest.NewRequest(http.MethodGet, url, nil))
-	require.Equal(f.t, http.StatusOK, recorder.Code)
-	return recorder.Body
-}
-
-func countRows(t *testing.T, query *gorm.DB) int {
-	t.Helper()
-	var rowCount int64
-	require.NoError(t, query.Count(&rowCount).Error)
-	return int(rowCount)
-}
-
-func TestStoriesFillTheFeedWithEveryStageAndSourceCount(t *testing.T) {
-	f, db := newFixture(t), databasetest.New(t)
-	f.startPublishers(Options{})
-
-	f.runPoll(db)
-
-	var actual struct{ ClusterCount, StageCount, DistinctSourceCounts int }
-	require.NoError(t, db.Raw(`
-		SELECT count(*) AS cluster_count, count(DISTINCT stage) AS stage_count, count(DISTINCT cardinality(source_ids)) AS distinct_source_counts
-		FROM clusters WHERE first_seen >= ?`, f.clock.Now().Add(-cluster.FeedWindow)).Scan(&actual).Error)
-	assert.GreaterOrEqual(t, actual.ClusterCount, 60)
-	assert.Equal(t, 5, actual.StageCount)
-	assert.Equal(t, 10, actual.DistinctSourceCounts)
-}
 
 func TestRestartDuplicatesNoArticle(t *testing.T) {
 	f, db := newFixture(t), databasetest.New(t)
@@ -173,15 +102,12 @@ func TestReplayShiftsCorpusToEndNow(t *testing.T) {
 
 func TestShiftStoredArticlesReturnsOldStoriesToTheFeed(t *testing.T) {
 	f, db := newFixture(t), databasetest.New(t)
-	countFeedClusters := func() int {
-		return countRows(t, db.Table("clusters").Where("first_seen >= ?", f.clock.Now().Add(-cluster.FeedWindow)))
-	}
 	f.startPublishers(Options{})
 	f.runPoll(db)
-	expected := countFeedClusters()
+	expected := countRows(t, f.selectFeedClusters(db))
 	f.clock.Advance(30 * 24 * time.Hour)
 
 	require.NoError(t, ShiftStoredArticles(db, f.clock.Now()))
 
-	assert.Equal(t, expected, countFeedClusters())
+	assert.Equal(t, expected, countRows(t, f.selectFeedClusters(db)))
 }

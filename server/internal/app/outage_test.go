@@ -62,6 +62,6 @@ func TestCacheInvalidationResumesAfterDatabaseOutage(t *testing.T) {
 
 	server.RunJob(t, "poll")
 
-	// The clock stands still, so only a notification can discard the cached page.
+	// The clock does not advance, so only a notification can discard the cached page.
 	assert.Eventually(t, func() bool { return len(listFeedClusters(t, server)) == 1 }, waitTimeout, waitInterval)
 }

@@ -63,16 +63,16 @@ func New(db *gorm.DB, now func() time.Time, logger *slog.Logger, registerer prom
 // Run runs the jobs on their schedules until ctx ends, then waits for the running ones.
 func (s *Scheduler) Run(ctx context.Context) {
 	var startupRuns sync.WaitGroup
-	timetable := cron.New(cron.WithLocation(time.UTC), cron.WithChain(cron.SkipIfStillRunning(cron.DiscardLogger)))
+	cronRunner := cron.New(cron.WithLocation(time.UTC), cron.WithChain(cron.SkipIfStillRunning(cron.DiscardLogger)))
 	for name, job := range s.jobs {
-		timetable.Schedule(job.Job, cron.FuncJob(func() { s.logFailure(ctx, s.RunJobIfDue(ctx, name)) }))
+		cronRunner.Schedule(job.Job, cron.FuncJob(func() { s.logFailure(ctx, s.RunJobIfDue(ctx, name)) }))
 		if job.RunsAtStartup {
 			startupRuns.Go(func() { s.logFailure(ctx, s.RunJob(ctx, name)) })
 		}
 	}
-	timetable.Start()
+	cronRunner.Start()
 	<-ctx.Done()
-	<-timetable.Stop().Done()
+	<-cronRunner.Stop().Done()
 	startupRuns.Wait()
 }
 
