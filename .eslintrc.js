@@ -3,6 +3,7 @@ const NATIVE_ONLY_PACKAGES = [
   '@react-native-clipboard/clipboard',
   'react-native-background-fetch',
   'react-native-bootsplash',
+  'react-native-get-random-values',
   'react-native-keychain',
   'react-native-webview',
 ];

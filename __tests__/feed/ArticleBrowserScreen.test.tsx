@@ -14,6 +14,22 @@ describe('ArticleBrowserScreen', () => {
     expect(screen.getByTestId('web-view')).toHaveProp('url', article.url);
   });
 
+  it('loads an HTTP article over HTTPS', async () => {
+    await renderBrowser({ url: 'http://news.example/varela' });
+
+    expect(screen.getByTestId('web-view')).toHaveProp('url', 'https://news.example/varela');
+  });
+
+  it('offers the original URL in the system browser after an error', async () => {
+    const { services } = await renderBrowser({ url: 'http://news.example/varela' });
+    fireEvent(screen.getByTestId('web-view'), 'urlChange', 'https://news.example/varela');
+    fireEvent(screen.getByTestId('web-view'), 'error');
+
+    await userEvent.press(screen.getByRole('button', { name: 'Try in your browser' }));
+
+    expect(services.openExternalUrl).toHaveBeenCalledWith('http://news.example/varela');
+  });
+
   it('shows the loading progress', async () => {
     await renderBrowser();
 

@@ -6,6 +6,7 @@ let state = { isConnected: true };
 export const fakeNetInfo = {
   configure: () => {},
   fetch: async () => state,
+  refresh: async () => state,
   addEventListener(listener: Listener) {
     listeners.add(listener);
     return () => listeners.delete(listener);

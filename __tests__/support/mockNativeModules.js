@@ -7,3 +7,7 @@ jest.mock(
   () => require('react-native-safe-area-context/jest/mock').default,
 );
 jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
+jest.mock('react-native/Libraries/Modal/Modal', () => require('./MockModal'));
+jest.mock('react-native/Libraries/Settings/NativeSettingsManager', () => ({
+  getConstants: () => ({ settings: { AppleLanguages: ['en-GB'] } }),
+}));

@@ -1,3 +1,6 @@
+// On Hermes, each `toLocaleString` call creates a platform formatter, which slows list rows.
+const COUNT_FORMAT = new Intl.NumberFormat('en-GB');
+
 /** Counts Unicode code points, as the server's length limits do. */
 export function countCodePoints(text: string): number {
   return Array.from(text).length;
@@ -5,5 +8,5 @@ export function countCodePoints(text: string): number {
 
 /** Formats `count` with a regular English noun: "1 vote", "1,284 votes". */
 export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
-  return `${count.toLocaleString('en-GB')} ${count === 1 ? singular : plural}`;
+  return `${COUNT_FORMAT.format(count)} ${count === 1 ? singular : plural}`;
 }

@@ -2,6 +2,7 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import type { Cluster } from '../../api';
 import { colors, durationsMs, radii, sizes } from '../../styles';
+import { upgradeToHttps } from '../../utils/urls';
 import { DrawnCover } from './DrawnCover';
 
 interface ClusterCoverProps {
@@ -29,7 +30,7 @@ function FadeInImage({ imageUrl }: { imageUrl: string }) {
     <Animated.Image
       testID="cluster-photo"
       accessibilityIgnoresInvertColors
-      source={{ uri: imageUrl }}
+      source={{ uri: upgradeToHttps(imageUrl) }}
       fadeDuration={0}
       resizeMethod="resize"
       onLoad={() => opacity.set(withTiming(1, { duration: durationsMs.normal }))}

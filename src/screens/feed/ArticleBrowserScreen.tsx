@@ -3,13 +3,20 @@ import Share from 'lucide-react-native/icons/share';
 import Unlink from 'lucide-react-native/icons/unlink';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { EmptyState, ErrorState, IconButton, Screen, ScreenHeader } from '../../components/ui';
+import {
+  Button,
+  EmptyState,
+  ErrorState,
+  IconButton,
+  Screen,
+  ScreenHeader,
+} from '../../components/ui';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useLinkActions } from '../../hooks/useLinkActions';
 import type { RootScreenProps } from '../../navigation/types';
 import { useServices } from '../../services/ServicesContext';
-import { colors } from '../../styles';
-import { getDisplayHost, isWebUrl } from '../../utils/urls';
+import { colors, spacing } from '../../styles';
+import { getDisplayHost, isWebUrl, upgradeToHttps } from '../../utils/urls';
 
 const INITIAL_PROGRESS = 0.1;
 
@@ -20,7 +27,9 @@ export function ArticleBrowserScreen({ route }: RootScreenProps<'ArticleBrowser'
   const [progress, setProgress] = useState(INITIAL_PROGRESS);
   const [hasError, setHasError] = useState(!isOnline);
   const { shareLink } = useLinkActions(route.params);
-  const { openLinkExternally } = useLinkActions({ ...route.params, url: currentUrl });
+  // After an error, the original URL also reaches a site that has no HTTPS.
+  const externalUrl = hasError ? route.params.url : currentUrl;
+  const { openLinkExternally } = useLinkActions({ ...route.params, url: externalUrl });
 
   function reloadArticle() {
     setCurrentUrl(route.params.url);
@@ -53,19 +62,29 @@ export function ArticleBrowserScreen({ route }: RootScreenProps<'ArticleBrowser'
         }
       />
       {hasError ? (
-        <ErrorState
-          title="Couldn't load this page"
-          message={
-            isOnline
-              ? "The site didn't respond."
-              : "You're offline. Connect to read the full article."
-          }
-          onRetry={reloadArticle}
-        />
+        <>
+          <ErrorState
+            title="Couldn't load this page"
+            message={
+              isOnline
+                ? "The site didn't respond."
+                : "You're offline. Connect to read the full article."
+            }
+            onRetry={reloadArticle}
+          />
+          {isOnline && (
+            <Button
+              label="Try in your browser"
+              variant="secondary"
+              onPress={openLinkExternally}
+              style={styles.browserButton}
+            />
+          )}
+        </>
       ) : (
         <View style={styles.page}>
           <WebView
-            url={route.params.url}
+            url={upgradeToHttps(route.params.url)}
             onProgress={setProgress}
             onUrlChange={setCurrentUrl}
             onError={() => setHasError(true)}
@@ -87,5 +106,6 @@ export function ArticleBrowserScreen({ route }: RootScreenProps<'ArticleBrowser'
 
 const styles = StyleSheet.create({
   page: { flex: 1 },
+  browserButton: { margin: spacing.gutter },
   progressBar: { position: 'absolute', top: 0, height: 2, backgroundColor: colors.brand },
 });
