@@ -1,4 +1,6 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { FlashList } from '@shopify/flash-list';
+import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { RefreshControl } from 'react-native';
 import { buildPoll, buildPost } from '../../dev/inMemoryApi/communityBuilders';
 import { CommunityScreen } from '../../src/screens/community/CommunityScreen';
 import { renderScreen } from '../support/render';
@@ -52,6 +54,32 @@ describe('the list', () => {
     await pressButton('Try again');
 
     expect(await screen.findByText(post.title)).toBeOnTheScreen();
+  });
+
+  it('keeps the posts when a refresh fails', async () => {
+    const post = buildPost();
+    const { api } = await renderScreen(<CommunityScreen />, {
+      api: createCommunityApi({ posts: [post] }),
+    });
+    await screen.findByText(post.title);
+    api.isReachable = false;
+
+    await act(screen.UNSAFE_getByType(RefreshControl).props.onRefresh);
+
+    await screen.findByText("Couldn't refresh");
+    expect(screen.getByText(post.title)).toBeOnTheScreen();
+  });
+
+  it('requests the next page at the end of the list', async () => {
+    const posts = Array.from({ length: 21 }, () => buildPost());
+    const { api } = await renderScreen(<CommunityScreen />, { api: createCommunityApi({ posts }) });
+    await screen.findAllByText(posts[0].title);
+
+    await act(async () => screen.UNSAFE_getByType(FlashList).props.onEndReached());
+
+    expect(api.requests).toContainEqual(
+      expect.objectContaining({ path: '/v1/posts', query: { sort: 'newest', cursor: '20' } }),
+    );
   });
 
   it('asks a signed-out reader to sign in before Compose', async () => {

@@ -1,7 +1,8 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import { buildPost } from '../../dev/inMemoryApi/communityBuilders';
 import { selectSavedPost, useSavedItemsStore } from '../../src/store/savedItemsStore';
 import { renderApp } from '../support/render';
+import { signIn } from '../support/signIn';
 import { createCommunityApi, pressButton } from './support';
 
 const post = buildPost({
@@ -43,6 +44,17 @@ it("opens the post's link in the in-app browser", async () => {
   await userEvent.press(await screen.findByRole('link', { name: 'Open example.com' }));
 
   expect(await screen.findByTestId('web-view')).toHaveProp('url', post.link);
+});
+
+it("closes when the post's author is blocked", async () => {
+  const api = createCommunityApi({ posts: [post] });
+  signIn(api);
+  await renderApp({ api, url });
+  await pressButton('Post options');
+
+  await pressButton('Block xg_tom');
+
+  await waitFor(() => expect(screen.queryByText('Left-footed and quick.')).not.toBeOnTheScreen());
 });
 
 it('drops the saved copy of a post that the server no longer shows', async () => {

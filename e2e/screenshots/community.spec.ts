@@ -109,6 +109,17 @@ test('Moderation', async ({ app, page, server }) => {
   }
 });
 
+test('Blocked members', async ({ app, page, server }) => {
+  const member = await createMember(server);
+  const { profile } = await createMember(server);
+  await server.sendRequest('PUT', `/v1/me/blocked-members/${profile.id}`, { token: member.token });
+  await openSignedIn(app, member);
+  await app.openTab('Topics');
+  await app.pressButton('Blocked');
+  await page.getByRole('button', { name: 'Unblock' }).waitFor();
+  await app.captureScreenshot('blocked-members');
+});
+
 test('Compose', async ({ app, page, server }) => {
   const member = await createMember(server);
   await openSignedIn(app, member);

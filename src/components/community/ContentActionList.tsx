@@ -25,9 +25,14 @@ export type ContentActionStep = 'reportContent' | 'reportAuthor' | 'delete';
 interface ContentActionListProps {
   content: Content;
   onSelectStep: (step: ContentActionStep) => void;
+  onAuthorBlocked?: () => void;
 }
 
-export function ContentActionList({ content, onSelectStep }: ContentActionListProps) {
+export function ContentActionList({
+  content,
+  onSelectStep,
+  onAuthorBlocked,
+}: ContentActionListProps) {
   const { author } = content;
   const contentType = getContentType(content);
   const memberId = useMemberId();
@@ -35,7 +40,7 @@ export function ContentActionList({ content, onSelectStep }: ContentActionListPr
   const isModerator = useIsModerator();
   const isOnline = useIsOnline();
   const requireSignIn = useRequireSignIn();
-  const setMemberBlocked = useSetMemberBlocked();
+  const setMemberBlocked = useSetMemberBlocked(onAuthorBlocked);
 
   const getStepProps = (step: ContentActionStep) => ({
     keepsSheetOpen: true,

@@ -18,13 +18,14 @@ const DELETE_MESSAGES = {
 interface ContentActionsSheetProps {
   content: Content;
   onClose: () => void;
-  onPostDeleted?: () => void;
+  /** Called after the post is deleted or its author is blocked. */
+  onPostRemoved?: () => void;
 }
 
 /** The options of a post or comment. Reporting and deleting continue in the same sheet. */
-export function ContentActionsSheet({ content, onClose, onPostDeleted }: ContentActionsSheetProps) {
+export function ContentActionsSheet({ content, onClose, onPostRemoved }: ContentActionsSheetProps) {
   const [step, setStep] = useState<ContentActionStep>();
-  const { mutate: deletePost } = useDeletePost(onPostDeleted);
+  const { mutate: deletePost } = useDeletePost(onPostRemoved);
   const { mutate: deleteComment } = useDeleteComment();
   const contentType = getContentType(content);
   const titles: Record<ContentActionStep, string> = {
@@ -38,7 +39,11 @@ export function ContentActionsSheet({ content, onClose, onPostDeleted }: Content
       {step === undefined && (
         <>
           <ContentPreview content={content} />
-          <ContentActionList content={content} onSelectStep={setStep} />
+          <ContentActionList
+            content={content}
+            onSelectStep={setStep}
+            onAuthorBlocked={onPostRemoved}
+          />
         </>
       )}
       {step === 'reportContent' && (

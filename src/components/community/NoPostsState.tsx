@@ -12,7 +12,7 @@ export function NoPostsState({ isCompact = false }: { isCompact?: boolean }) {
     <Layout
       icon={MessagesSquare}
       title="No posts yet"
-      hint="Share your take on a transfer, or put a question to a vote."
+      hint="Share your take, or put it to a vote."
       action={canContribute ? { label: 'Write a post', onPress: openCompose } : undefined}
     />
   );

@@ -21,7 +21,7 @@ export function useBlockedMembers() {
   });
 }
 
-export function useSetMemberBlocked(): (change: MemberBlockChange) => void {
+export function useSetMemberBlocked(onBlocked?: () => void): (change: MemberBlockChange) => void {
   const queryClient = useQueryClient();
   const { mutate: setMemberBlocked } = useMutation({
     mutationFn: ({ member, isBlocked }: MemberBlockChange) =>
@@ -31,6 +31,9 @@ export function useSetMemberBlocked(): (change: MemberBlockChange) => void {
       showUndoToast(`${isBlocked ? 'Blocked' : 'Unblocked'} ${member.displayName}`, () =>
         setMemberBlocked({ member, isBlocked: !isBlocked }),
       );
+      if (isBlocked) {
+        onBlocked?.();
+      }
     },
     onError: showMutationError,
   });

@@ -86,7 +86,7 @@ export function PostDetailScreen({ navigation, route }: RootScreenProps<'PostDet
         <ContentActionsSheet
           content={post}
           onClose={() => setAreActionsOpen(false)}
-          onPostDeleted={closeScreen}
+          onPostRemoved={closeScreen}
         />
       )}
     </Screen>
