@@ -16,7 +16,7 @@ const (
 	migrationLockRetryCount   = 600
 )
 
-// Migrate applies the pending migrations. Concurrent callers take turns.
+// Migrate applies the pending migrations. A lock serializes concurrent callers.
 func Migrate(ctx context.Context, db *gorm.DB) error {
 	provider, err := NewMigrationProvider(db)
 	if err != nil {

@@ -21,7 +21,7 @@ type Options struct {
 	Registerer prometheus.Registerer
 	Cache      *ResponseCache
 	Realtime   http.Handler
-	// TrustedProxies lists the CIDR ranges whose X-Forwarded-For header is believed.
+	// TrustedProxies lists the CIDR ranges whose X-Forwarded-For header is trusted.
 	TrustedProxies []string
 }
 

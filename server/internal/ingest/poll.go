@@ -44,7 +44,13 @@ func (service *Service) Poll(ctx context.Context) error {
 	return err
 }
 
-func (service *Service) fetchSourceFeed(ctx context.Context, sourceFeed *sourceFeed) pollResult {
+func (service *Service) fetchSourceFeed(ctx context.Context, sourceFeed *sourceFeed) (result pollResult) {
+	// The scheduler does not recover this goroutine, which parses a publisher's bytes.
+	defer func() {
+		if panicValue := recover(); panicValue != nil {
+			result = pollResult{sourceFeed: sourceFeed, err: fmt.Errorf("panic: %v", panicValue)}
+		}
+	}()
 	validators := feedfetch.Validators{ETag: sourceFeed.ETag, LastModified: sourceFeed.LastModified}
 	response, err := service.fetcher.Fetch(ctx, sourceFeed.URL, validators)
 	if err != nil || response.IsNotModified {
