@@ -29,7 +29,7 @@ export const PostCard = memo(function PostCardContent({ post, onOpenActions }: P
     >
       <Icon icon={MessageCircle} size={16} color="textMuted" />
       <AppText variant="caption" color="textMuted">
-        {post.commentCount.toLocaleString('en-GB')}
+        {post.commentCount}
       </AppText>
     </Touchable>
   );

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Clock from 'lucide-react-native/icons/clock';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useController } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import type { ErrorDescription, PostType } from '../../api';
@@ -21,6 +21,7 @@ import {
 } from '../../components/ui';
 import { useCanContribute } from '../../hooks/community/useMember';
 import { usePostForm } from '../../hooks/community/usePostForm';
+import { useDraftsStore } from '../../store/draftsStore';
 import { useSyncStore } from '../../store/syncStore';
 import { showToast } from '../../store/toastStore';
 import { spacing } from '../../styles';
@@ -42,6 +43,12 @@ export function ComposeScreen() {
   return <ComposeForm key={ownerUserId} />;
 }
 
+function announceSavedDraft() {
+  if (useDraftsStore.getState().postDraft) {
+    showToast('Draft saved');
+  }
+}
+
 function ComposeForm() {
   const navigation = useNavigation();
   const canContribute = useCanContribute();
@@ -53,19 +60,14 @@ function ComposeForm() {
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
   const fieldErrors = failure?.fields ?? {};
 
-  function closeScreen() {
-    navigation.goBack();
-    if (hasDraft) {
-      showToast('Draft saved');
-    }
-  }
+  useEffect(() => navigation.addListener('beforeRemove', announceSavedDraft), [navigation]);
 
   const header = (
     <>
       <ScreenHeader
         title="New post"
         leading="close"
-        onLeadingPress={closeScreen}
+
         trailing={
           <Button
             label="Post"
