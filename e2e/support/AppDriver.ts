@@ -1,4 +1,5 @@
 import { expect, type CDPSession, type Locator, type Page } from '@playwright/test';
+import { listAccessibilityViolations } from './accessibility';
 import { PREVIEW_URL } from './environment';
 
 const SWIPE_STEP_COUNT = 10;
@@ -101,10 +102,26 @@ export class AppDriver {
     await this.dispatchTouch('touchEnd');
   }
 
-  /** Writes build/screenshots/WIDTHxHEIGHT/NAME.png once two frames in a row are equal. */
+  /** Fails the test on a serious or critical axe-core violation. */
+  async checkAccessibility(stateName: string): Promise<void> {
+    await this.waitForStableFrame();
+    await this.expectNoViolations(stateName);
+  }
+
+  /** Writes build/screenshots/WIDTHxHEIGHT/NAME.png, and checks the state's accessibility. */
   async captureScreenshot(name: string): Promise<void> {
     const { width, height } = this.page.viewportSize()!;
-    const path = `build/screenshots/${width}x${height}/${name}.png`;
+    await this.waitForStableFrame(`build/screenshots/${width}x${height}/${name}.png`);
+    await this.expectNoViolations(name);
+  }
+
+  private async expectNoViolations(stateName: string) {
+    const violations = await listAccessibilityViolations(this.page);
+    expect.soft(violations, `accessibility violations in ${stateName}`).toEqual([]);
+  }
+
+  /** Resolves once two frames in a row are equal. With `path`, writes the last one there. */
+  private async waitForStableFrame(path?: string) {
     // A skeleton or spinner never settles, so the number of frames is limited.
     const maxFrameCount = 6;
     let previousFrame: Buffer | undefined;

@@ -1,29 +1,29 @@
-import { test as baseTest, expect } from '@playwright/test';
+import { test as baseTest, expect, type Page } from '@playwright/test';
 import { AppDriver } from './AppDriver';
 import { DevServer } from './DevServer';
-
-// react-native-web captures an onLayout handler and calls it on a timer. If the list has shrunk by
-// then, FlashList's handler holds a stale row index and throws this, without affecting the list.
-const STALE_LAYOUT_ERROR = 'index out of bounds, not enough layouts';
+import { recordPageProblems } from './pageProblems';
 
 interface Fixtures {
-  /** A fresh installation on `page`. An uncaught exception in the app fails the test. */
+  /** A fresh installation on `page`. */
   app: AppDriver;
   /** A fresh installation on another device. */
   secondApp: AppDriver;
   server: DevServer;
 }
 
+/** A console warning, console error or uncaught exception in the app fails the test. */
+async function provideApp(page: Page, provide: (app: AppDriver) => Promise<void>) {
+  const problems = recordPageProblems(page);
+  await provide(await AppDriver.create(page));
+  await page.context().unrouteAll({ behavior: 'ignoreErrors' });
+  expect(problems, 'console warnings, console errors and uncaught exceptions').toEqual([]);
+}
+
 export const test = baseTest.extend<Fixtures>({
-  app: async ({ page }, provide) => {
-    await provide(await AppDriver.create(page));
-    await page.context().unrouteAll({ behavior: 'ignoreErrors' });
-    const errors = await page.pageErrors();
-    expect(errors.filter(error => error.message !== STALE_LAYOUT_ERROR)).toEqual([]);
-  },
+  app: ({ page }, provide) => provideApp(page, provide),
   secondApp: async ({ browser }, provide) => {
     const context = await browser.newContext();
-    await provide(await AppDriver.create(await context.newPage()));
+    await provideApp(await context.newPage(), provide);
     await context.close();
   },
   server: ({ request }, provide) => provide(new DevServer(request)),
