@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { sampleSources, sampleTopics } from '../../dev/inMemoryApi/sampleCatalog';
 import { usePreferencesStore } from '../../src/store/preferencesStore';
 import { renderApp } from '../support/render';
-import { pressControl } from '../support/pressControl';
+import { pressControl } from '../support/interactions';
 
 describe('BlockedScreen, offline', () => {
   beforeEach(async () => {

@@ -1,7 +1,7 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import { HttpError } from '../../dev/inMemoryApi/router';
 import { renderApp } from '../support/render';
-import { pressControl } from '../support/pressControl';
+import { pressControl } from '../support/interactions';
 
 async function renderDraft(text: string) {
   const environment = await renderApp({ route: { name: 'Feedback' } });

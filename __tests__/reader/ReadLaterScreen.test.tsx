@@ -5,7 +5,7 @@ import { ReadLaterScreen } from '../../src/screens/readLater/ReadLaterScreen';
 import { usePreferencesStore } from '../../src/store/preferencesStore';
 import { useSavedItemsStore } from '../../src/store/savedItemsStore';
 import { renderScreen } from '../support/render';
-import { pressControl } from '../support/pressControl';
+import { pressControl } from '../support/interactions';
 
 const preferences = usePreferencesStore.getState();
 const savedItems = useSavedItemsStore.getState();

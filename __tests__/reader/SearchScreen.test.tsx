@@ -5,7 +5,7 @@ import { sampleSources } from '../../dev/inMemoryApi/sampleCatalog';
 import { usePreferencesStore } from '../../src/store/preferencesStore';
 import { useRecentSearchesStore } from '../../src/store/recentSearchesStore';
 import { renderApp } from '../support/render';
-import { pressControl } from '../support/pressControl';
+import { pressControl } from '../support/interactions';
 
 const HEADLINE = 'Napoli sign a striker';
 const { addSearch } = useRecentSearchesStore.getState();

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { usePreferencesStore } from '../../src/store/preferencesStore';
 import { renderApp } from '../support/render';
-import { pressControl } from '../support/pressControl';
+import { pressControl } from '../support/interactions';
 
 const route = { name: 'Settings' } as const;
 

@@ -5,7 +5,7 @@ import { sampleSources, sampleTopics } from '../../dev/inMemoryApi/sampleCatalog
 import type { Cluster } from '../../src/api';
 import { usePreferencesStore } from '../../src/store/preferencesStore';
 import { renderApp } from '../support/render';
-import { pressControl } from '../support/pressControl';
+import { pressControl } from '../support/interactions';
 
 const { arsenal, chelsea, varela } = sampleTopics;
 

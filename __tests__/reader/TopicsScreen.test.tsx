@@ -4,7 +4,7 @@ import { sampleTopics } from '../../dev/inMemoryApi/sampleCatalog';
 import { TopicsScreen } from '../../src/screens/topics/TopicsScreen';
 import { selectTopicState, usePreferencesStore } from '../../src/store/preferencesStore';
 import { renderScreen } from '../support/render';
-import { pressControl } from '../support/pressControl';
+import { pressControl } from '../support/interactions';
 
 const { setTopicState } = usePreferencesStore.getState();
 

@@ -3,7 +3,7 @@ import { sampleTopics } from '../../dev/inMemoryApi/sampleCatalog';
 import { shouldShowOnboarding } from '../../src/store/onboardingStore';
 import { usePreferencesStore } from '../../src/store/preferencesStore';
 import { renderApp } from '../support/render';
-import { pressControl } from '../support/pressControl';
+import { pressControl } from '../support/interactions';
 
 async function openChooseClubs() {
   await renderApp({ isFirstStart: true });
