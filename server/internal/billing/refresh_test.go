@@ -73,7 +73,7 @@ func TestRefreshErrorOmitsPurchaseToken(t *testing.T) {
 	f := newFixture(t)
 	f.buyFromGoogle("secret-token", nil)
 	f.clock.Advance(24 * time.Hour)
-	f.google.responses.Store("secret-token", http.ErrAbortHandler)
+	f.google.responses.Store("secret-token", droppedConnection{})
 
 	err := f.RefreshGooglePurchases(t.Context())
 
