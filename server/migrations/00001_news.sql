@@ -75,7 +75,6 @@ CREATE TABLE clusters (
     search_vector    tsvector NOT NULL DEFAULT ''
 );
 CREATE INDEX clusters_rank_score_index ON clusters (rank_score DESC, id DESC);
-CREATE INDEX clusters_first_seen_index ON clusters (first_seen);
 CREATE INDEX clusters_last_updated_index ON clusters (last_updated DESC, id DESC);
 CREATE INDEX clusters_person_key_index ON clusters (person_key, stage);
 CREATE INDEX clusters_topic_ids_index ON clusters USING gin (topic_ids);

@@ -77,7 +77,7 @@ CREATE TABLE comments (
 );
 CREATE INDEX comments_cluster_id_index ON comments (cluster_id, created_at, id) WHERE cluster_id IS NOT NULL;
 CREATE INDEX comments_post_id_index ON comments (post_id, created_at, id) WHERE post_id IS NOT NULL;
-CREATE INDEX comments_author_id_index ON comments (author_id);
+CREATE INDEX comments_author_id_index ON comments (author_id, status);
 CREATE INDEX comments_created_at_index ON comments (created_at, id) WHERE hidden_at IS NULL;
 CREATE INDEX comments_hidden_at_index ON comments (hidden_at, id) WHERE hidden_at IS NOT NULL;
 

@@ -5,6 +5,7 @@ import (
 	"fmt"
 	"time"
 
+	lru "github.com/hashicorp/golang-lru/v2"
 	"github.com/lib/pq"
 	"gorm.io/gorm"
 
@@ -26,12 +27,15 @@ var ErrClusterNotFound = apperror.New(apperror.NotFound, "not_found", "This stor
 type Service struct {
 	db  *gorm.DB
 	now func() time.Time
+	// articleCache serves My Feed, whose pages differ per reader but share their clusters.
+	articleCache *lru.Cache[int64, Article]
 }
 
 // NewService returns a Service on db.
 func NewService(db *gorm.DB, now func() time.Time) *Service {
+	articleCache, _ := lru.New[int64, Article](maxCachedArticles) // Only a size below 1 is an error.
 	// QueryFields selects the models' columns only, not the search vector or the stored analysis.
-	return &Service{db: db.Session(&gorm.Session{QueryFields: true}), now: now}
+	return &Service{db: db.Session(&gorm.Session{QueryFields: true}), now: now, articleCache: articleCache}
 }
 
 // ListSources returns the enabled sources by name.
@@ -77,7 +81,10 @@ func (s *Service) loadDetails(ctx context.Context, rows []Cluster, otherArticleC
 	var articleIDs []int64
 	var topicIDs []string
 	for _, row := range rows {
-		articleIDs = append(append(articleIDs, row.StageArticleID), row.listArticleIDs(otherArticleCount)...)
+		articleIDs = append(articleIDs, row.listArticleIDs(otherArticleCount)...)
+		if row.StageArticleID != 0 {
+			articleIDs = append(articleIDs, row.StageArticleID)
+		}
 		topicIDs = append(topicIDs, row.TopicIDs...)
 	}
 	articlesByID, err := s.findArticles(ctx, articleIDs)
@@ -110,27 +117,4 @@ func (s *Service) loadDetails(ctx context.Context, rows []Cluster, otherArticleC
 		clusters = append(clusters, row)
 	}
 	return clusters, nil
-}
-
-func (s *Service) findArticles(ctx context.Context, articleIDs pq.Int64Array) (map[int64]*Article, error) {
-	sources, err := s.ListSources(ctx)
-	if err != nil {
-		return nil, err
-	}
-	sourcesByID := make(map[string]Source, len(sources))
-	for _, source := range sources {
-		sourcesByID[source.ID] = source
-	}
-	var articles []*Article
-	if err := s.db.WithContext(ctx).Where("id = ANY(?)", articleIDs).Find(&articles).Error; err != nil {
-		return nil, fmt.Errorf("find %d articles: %w", len(articleIDs), err)
-	}
-	articlesByID := make(map[int64]*Article, len(articles))
-	for _, article := range articles {
-		if source, isEnabled := sourcesByID[article.SourceID]; isEnabled {
-			article.Source = source
-			articlesByID[article.ID] = article
-		}
-	}
-	return articlesByID, nil
 }

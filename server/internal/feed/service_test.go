@@ -49,9 +49,11 @@ func TestGetClusterComputesImportance(t *testing.T) {
 	assert.InDelta(t, 2*2+1.5*3-0.15*10, cluster.Importance, 0.03)
 }
 
-func TestGetClusterOmitsArticlesOfDisabledSource(t *testing.T) {
+func TestGetClusterOmitsCachedArticlesOfDisabledSource(t *testing.T) {
 	f := newFixture(t)
 	clusterID := f.createCluster(0, feedtest.Cluster{SourceIDs: []string{"a", "b"}})
+	_, err := f.GetCluster(t.Context(), clusterID)
+	require.NoError(t, err)
 	f.executeSQL("UPDATE sources SET is_enabled = false WHERE id = 'a'")
 
 	cluster, err := f.GetCluster(t.Context(), clusterID)

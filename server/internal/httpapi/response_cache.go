@@ -15,6 +15,7 @@ import (
 
 	"github.com/gin-gonic/gin"
 	lru "github.com/hashicorp/golang-lru/v2"
+	"github.com/klauspost/compress/gzhttp/writer/gzkp"
 	"github.com/klauspost/compress/gzip"
 	"golang.org/x/sync/singleflight"
 )
@@ -22,7 +23,9 @@ import (
 const (
 	// cachedTag marks the operations in the OpenAPI file whose response is the same for every user.
 	cachedTag       = "news"
-	maxCacheEntries = 512
+	maxCacheEntries = 128
+	// gzipLevel compresses a feed page in under half the time of the default level.
+	gzipLevel = 2
 	// cacheTTL bounds the age of what changes without a call to Invalidate, such as comment counts.
 	cacheTTL = 5 * time.Second
 	// A CDN can reuse a response for 10 seconds; a phone revalidates with the ETag each time.
@@ -109,12 +112,19 @@ func renderResponse(c *gin.Context) (cachedResponse, error) {
 	c.Next()
 	c.Writer = writer.ResponseWriter
 
+	gzipBody, err := compressBody(writer.body.Bytes())
+	digest := sha256.Sum256(gzipBody)
+	return cachedResponse{status: writer.Status(), gzipBody: gzipBody, etag: fmt.Sprintf(`W/"%x"`, digest[:12])}, err
+}
+
+func compressBody(body []byte) ([]byte, error) {
 	var gzipBody bytes.Buffer
-	compressor := gzip.NewWriter(&gzipBody)
-	_, err := compressor.Write(writer.body.Bytes())
+	// gzkp pools its compressors, each of which holds about 1 MB.
+	compressor := gzkp.NewWriter(&gzipBody, gzipLevel)
+	_, err := compressor.Write(body)
 	err = errors.Join(err, compressor.Close())
-	digest := sha256.Sum256(writer.body.Bytes())
-	return cachedResponse{status: writer.Status(), gzipBody: gzipBody.Bytes(), etag: fmt.Sprintf(`W/"%x"`, digest[:12])}, err
+	// The clone keeps the buffer's spare capacity out of the cache.
+	return bytes.Clone(gzipBody.Bytes()), err
 }
 
 func writeCachedResponse(c *gin.Context, response cachedResponse) error {

@@ -2,6 +2,7 @@ package ingest
 
 import (
 	"context"
+	"database/sql"
 	"fmt"
 
 	"github.com/lib/pq"
@@ -19,9 +20,11 @@ func (service *Service) Rescore(ctx context.Context) error {
 			ID        int64
 			RankScore float64
 		}
+		// The condition on last_updated is implied, and lets the query use its index.
 		err := tx.Raw(`
 			SELECT id, rank_score, article_count, cardinality(source_ids) AS source_count, tag_count, comment_count, first_seen
-			FROM clusters WHERE first_seen >= ?`, service.now().Add(-cluster.FeedWindow)).Scan(&rows).Error
+			FROM clusters WHERE first_seen >= @start AND last_updated >= @start`,
+			sql.Named("start", service.now().Add(-cluster.FeedWindow))).Scan(&rows).Error
 		if err != nil {
 			return false, fmt.Errorf("list cluster counts: %w", err)
 		}
