@@ -17,15 +17,18 @@ const unsentCommentSchema = z.object({
 
 export type UnsentComment = z.infer<typeof unsentCommentSchema>;
 
+const storedPostDraftSchema = z.object({
+  /** The post's idempotency key: sending the same draft again creates no second post. */
+  id: z.string(),
+  /** The `id` of the version that was last sent, which the server may have published. */
+  submittedId: z.string().optional(),
+  values: postDraftSchema.extend({ topics: createLenientArraySchema(topicSchema) }),
+});
+
+export type StoredPostDraft = z.infer<typeof storedPostDraftSchema>;
+
 const schema = z.object({
-  /** `id` is the post's idempotency key: sending the same draft again creates no second post. */
-  postDraft: z
-    .object({
-      id: z.string(),
-      values: postDraftSchema.extend({ topics: createLenientArraySchema(topicSchema) }),
-    })
-    .nullable()
-    .catch(null),
+  postDraft: storedPostDraftSchema.nullable().catch(null),
   /** The composer's text, by room. */
   commentDrafts: z.record(z.string(), z.string().optional()).catch({}),
   /** Submitted comments that the server has not confirmed, oldest first. */
@@ -40,6 +43,10 @@ export const useDraftsStore = createPersistedStore(
       set({ commentDrafts: { ...get().commentDrafts, [getRoom(target)]: text || undefined } });
     }
 
+    function addUnsentComment(comment: UnsentComment) {
+      set({ unsentComments: [...get().unsentComments, comment] });
+    }
+
     function removeUnsentComment(commentId: string) {
       set({ unsentComments: get().unsentComments.filter(({ id }) => id !== commentId) });
     }
@@ -52,8 +59,12 @@ export const useDraftsStore = createPersistedStore(
         if (isPostDraftEmpty(values)) {
           set({ postDraft: null });
         } else if (JSON.stringify(values) !== JSON.stringify(get().postDraft?.values)) {
-          set({ postDraft: { id: uuid.v4(), values } });
+          set({ postDraft: { ...get().postDraft, id: uuid.v4(), values } });
         }
+      },
+      markPostDraftSubmitted: (submittedId: string) => {
+        const { postDraft } = get();
+        set({ postDraft: postDraft && { ...postDraft, submittedId } });
       },
       clearPostDraft: () => set({ postDraft: null }),
 
@@ -65,7 +76,7 @@ export const useDraftsStore = createPersistedStore(
           return undefined;
         }
         const comment = { ...target, id: uuid.v4(), text };
-        set({ unsentComments: [...get().unsentComments, comment] });
+        addUnsentComment(comment);
         setCommentDraft(target, '');
         return comment;
       },
@@ -81,6 +92,7 @@ export const useDraftsStore = createPersistedStore(
             comment.id === commentId ? { ...comment, errorMessage } : comment,
           ),
         }),
+      addUnsentComment,
       removeUnsentComment,
     };
   },
