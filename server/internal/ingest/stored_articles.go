@@ -57,6 +57,20 @@ func visitArticles(query *gorm.DB, visit func(article *storedArticle)) error {
 		return err
 	}
 	defer rows.Close()
+	// The next chunk is read and decoded while visit runs.
+	chunks := make(chan []*storedArticle, 1)
+	var reader errgroup.Group
+	reader.Go(func() error { return readArticleChunks(rows, chunks) })
+	for chunk := range chunks {
+		for _, article := range chunk {
+			visit(article)
+		}
+	}
+	return reader.Wait()
+}
+
+func readArticleChunks(rows *sql.Rows, chunks chan<- []*storedArticle) error {
+	defer close(chunks)
 	for {
 		articles, err := scanArticleChunk(rows)
 		if err != nil || len(articles) == 0 {
@@ -65,9 +79,7 @@ func visitArticles(query *gorm.DB, visit func(article *storedArticle)) error {
 		if err := decodeAnalyses(articles); err != nil {
 			return err
 		}
-		for _, article := range articles {
-			visit(article)
-		}
+		chunks <- articles
 	}
 }
 
