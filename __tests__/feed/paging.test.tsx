@@ -5,26 +5,59 @@ import { getListedClusters } from '../../src/api/clusterCache';
 import { flattenPages } from '../../src/api/pages';
 import { usePreferencesStore } from '../../src/store/preferencesStore';
 import { renderApp } from '../support/render';
-import { buildNumberedClusters, createApiWithClusters, findCard, scrollToRow } from './helpers';
+import {
+  buildNumberedClusters,
+  createApiWithClusters,
+  findCard,
+  pullToRefresh,
+  scrollToRow,
+} from './helpers';
+
+const ROW_INDEX_PAST_END = 1000;
+
+async function renderPrefetchedFeed() {
+  const environment = await renderApp({ api: createApiWithClusters(buildNumberedClusters(210)) });
+  await findCard('Story 1');
+  await waitFor(() => {
+    expect(getListedClusters(environment.queryClient).length).toBe(200);
+    expect(screen.queryByLabelText('Loading more')).not.toBeOnTheScreen();
+  });
+  return environment;
+}
 
 describe('feed paging', () => {
+  it('prefetches three pages, to 200 clusters, without scrolling', async () => {
+    const { api } = await renderPrefetchedFeed();
+
+    expect(
+      api.requests.filter(({ path, query }) => path === '/v1/feed' && query.cursor),
+    ).toHaveLength(3);
+  });
+
+  it('loads 200 clusters again after a refresh', async () => {
+    const { api, queryClient } = await renderPrefetchedFeed();
+    api.news.clusters = buildNumberedClusters(210);
+
+    await pullToRefresh();
+
+    await waitFor(() =>
+      expect(getListedClusters(queryClient).at(-1)).toEqual(api.news.clusters[199]),
+    );
+  });
+
   it('loads the next page near the end of the list', async () => {
-    const { queryClient } = await renderApp({
-      api: createApiWithClusters(buildNumberedClusters(30)),
-    });
-    await findCard('Story 1');
+    const { queryClient } = await renderPrefetchedFeed();
 
-    await scrollToRow(15);
+    await scrollToRow(ROW_INDEX_PAST_END);
 
-    await waitFor(() => expect(getListedClusters(queryClient)).toHaveLength(30));
+    await waitFor(() => expect(getListedClusters(queryClient)).toHaveLength(210));
   });
 
   it('offers a retry when the next page fails', async () => {
-    const { api } = await renderApp({ api: createApiWithClusters(buildNumberedClusters(30)) });
-    await findCard('Story 1');
+    const { api } = await renderPrefetchedFeed();
     api.isReachable = false;
 
-    await scrollToRow(15);
+    await scrollToRow(ROW_INDEX_PAST_END);
 
     expect(await screen.findByText("Couldn't load more")).toBeVisible();
   });

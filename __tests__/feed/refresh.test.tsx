@@ -123,4 +123,10 @@ describe('hasNewClusters', () => {
 
     expect(hasNewClusters([first, second], latestClusters, getContentFilters())).toBe(expected);
   });
+
+  it('is true for a cluster that rose from far down the list', () => {
+    const clusters = buildNumberedClusters(100);
+
+    expect(hasNewClusters(clusters, [clusters[99]], getContentFilters())).toBe(true);
+  });
 });

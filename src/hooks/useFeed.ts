@@ -7,7 +7,7 @@ import {
   useQueryClient,
 } from '@tanstack/react-query';
 import { useEffect, useEffectEvent, useMemo, useRef, useState, type RefObject } from 'react';
-import { getFeed, listClusters, type ClusterPage } from '../api';
+import type { ClusterPage } from '../api';
 import {
   clusterKeys,
   getListedClusters,
@@ -15,6 +15,8 @@ import {
   type FeedSegment,
 } from '../api/clusterCache';
 import { filterByTopics, hasNewClusters } from '../utils/feed';
+import { fetchFeedPage, OFFLINE_PAGE_COUNT } from '../utils/feedPages';
+import { loadNextPage } from '../utils/paging';
 import { buildClusterListOptions, type ClusterListQuery } from './useClusterList';
 import { useContentFilters } from './useContentFilters';
 import { useIsOnline } from './useIsOnline';
@@ -44,9 +46,7 @@ export function useFeed({ segment, topicIds, isActive, isScrolledRef }: FeedOpti
   const latestPageKey = ['latestFeedPage', segment, { topicIds }];
 
   function fetchPage(signal: AbortSignal, cursor?: string) {
-    return segment === 'doneDeals'
-      ? listClusters({ stage: 'confirmed', cursor }, { signal })
-      : getFeed({ topicIds, cursor }, { signal });
+    return fetchFeedPage({ segment, topicIds, cursor }, signal);
   }
 
   const list = useInfiniteQuery({
@@ -111,6 +111,14 @@ export function useFeed({ segment, topicIds, isActive, isScrolledRef }: FeedOpti
       unsubscribeOnline();
     };
   }, [isActive]);
+
+  // Prefetches the pages that are stored for offline reading.
+  const pageCount = queryClient.getQueryData<ClusterPages>(listKey)?.pages.length ?? 0;
+  useEffect(() => {
+    if (isActive && isOnline && pageCount < OFFLINE_PAGE_COUNT) {
+      loadNextPage(list);
+    }
+  }, [isActive, isOnline, pageCount, list]);
 
   // My Feed has no stored copy right after the follows change, but Top's clusters can stand in.
   const needsFallback = segment === 'following' && list.isLoadingError;

@@ -1,13 +1,18 @@
 import type { Cluster } from '../api';
 import { filterBlockedClusters, type ContentFilters } from './blocks';
 
-/** True when `latestClusters` has an unblocked cluster that is not listed, or not at its new stage. */
+/** A cluster that rises to the first page from beyond this index counts as new. */
+const MAX_KNOWN_INDEX = 40;
+
+/** True when `latestClusters` has an unblocked cluster that is not listed near the top at its stage. */
 export function hasNewClusters(
   listedClusters: Cluster[],
   latestClusters: Cluster[],
   filters: ContentFilters,
 ): boolean {
-  const listedStages = new Map(listedClusters.map(({ id, stage }) => [id, stage]));
+  const listedStages = new Map(
+    listedClusters.slice(0, MAX_KNOWN_INDEX).map(({ id, stage }) => [id, stage]),
+  );
   return filterBlockedClusters(latestClusters, filters).some(
     ({ cluster }) => listedStages.get(cluster.id) !== cluster.stage,
   );
