@@ -1,5 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 import { createInMemoryApi } from '../../dev/inMemoryApi';
+import { setClusterCommentCount } from '../../src/api/clusterCache';
 import * as clusterPressableModule from '../../src/components/feed/ClusterPressable';
 import { useSavedItemsStore } from '../../src/store/savedItemsStore';
 import { renderApp } from '../support/render';
@@ -19,19 +20,36 @@ describe('feed rendering', () => {
       screen.getAllByTestId('cluster-card', { includeHiddenElements: true }).length,
     ).toBeLessThan(40);
   });
+});
 
-  it('re-renders only the card of a story that is saved', async () => {
+describe('card memoisation', () => {
+  /** Renders five cards. `getRenderedIds` returns the clusters whose cards have rendered since. */
+  async function renderObservedFeed() {
     // Every render of a card renders its ClusterPressable.
     const renderSpy = jest.spyOn(clusterPressableModule, 'ClusterPressable');
     const clusters = buildNumberedClusters(5);
-    await renderApp({ api: createApiWithClusters(clusters) });
+    const { queryClient } = await renderApp({ api: createApiWithClusters(clusters) });
     await findCard('Story 5');
     renderSpy.mockClear();
+    const getRenderedIds = () =>
+      renderSpy.mock.calls.map(([props]) => props.visibleCluster.cluster.id);
+    return { cluster: clusters[2], queryClient, getRenderedIds };
+  }
 
-    await act(async () => useSavedItemsStore.getState().saveCluster(clusters[2]));
+  it('re-renders only the card of a story that is saved', async () => {
+    const { cluster, getRenderedIds } = await renderObservedFeed();
 
-    expect(renderSpy.mock.calls.map(([props]) => props.visibleCluster.cluster.id)).toEqual([
-      clusters[2].id,
-    ]);
+    await act(async () => useSavedItemsStore.getState().saveCluster(cluster));
+
+    expect(getRenderedIds()).toEqual([cluster.id]);
+  });
+
+  it('re-renders only the card of a story that is updated', async () => {
+    const { cluster, queryClient, getRenderedIds } = await renderObservedFeed();
+
+    setClusterCommentCount(queryClient, cluster.id, 7);
+
+    await screen.findByLabelText('7 comments');
+    expect(getRenderedIds()).toEqual([cluster.id]);
   });
 });

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { sampleSources, sampleTopics } from '../../dev/inMemoryApi/sampleCatalog';
 import { usePreferencesStore } from '../../src/store/preferencesStore';
 import { renderApp } from '../support/render';
-import { pressControl } from '../support/interactions';
+import { pressButton } from '../support/interactions';
 
 describe('BlockedScreen, offline', () => {
   beforeEach(async () => {
@@ -13,21 +13,21 @@ describe('BlockedScreen, offline', () => {
   });
 
   it('unblocks a source', async () => {
-    await pressControl('button', 'Unblock Daily Whistle');
+    await pressButton('Unblock Daily Whistle');
 
     expect(usePreferencesStore.getState().blockedSources).toEqual([]);
   });
 
   it('unblocks a topic', async () => {
-    await pressControl('button', 'Unblock Chelsea');
+    await pressButton('Unblock Chelsea');
 
     expect(usePreferencesStore.getState().blockedTopics).toEqual([]);
   });
 
   it.each(['Daily Whistle', 'Chelsea'])('blocks %s again on Undo', async name => {
-    await pressControl('button', `Unblock ${name}`);
+    await pressButton(`Unblock ${name}`);
 
-    await pressControl('button', 'Undo');
+    await pressButton('Undo');
 
     expect(screen.getByRole('button', { name: `Unblock ${name}` })).toBeVisible();
   });

@@ -1,7 +1,7 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import { HttpError } from '../../dev/inMemoryApi/router';
 import { renderApp } from '../support/render';
-import { pressControl } from '../support/interactions';
+import { pressButton } from '../support/interactions';
 
 async function renderDraft(text: string) {
   const environment = await renderApp({ route: { name: 'Feedback' } });
@@ -13,7 +13,7 @@ describe('FeedbackScreen', () => {
   it('sends the trimmed message', async () => {
     const { api } = await renderDraft('  Add Ligue 2  ');
 
-    await pressControl('button', 'Send');
+    await pressButton('Send');
 
     await screen.findByText('Thanks for your feedback');
     expect(api.reader.feedbackMessages).toEqual(['Add Ligue 2']);
@@ -25,7 +25,7 @@ describe('FeedbackScreen', () => {
   ])('rejects a message with "%s"', async (expectedError, text) => {
     await renderDraft(text);
 
-    await pressControl('button', 'Send');
+    await pressButton('Send');
 
     expect(await screen.findByRole('alert')).toHaveTextContent(expectedError);
   });
@@ -33,7 +33,7 @@ describe('FeedbackScreen', () => {
   it('accepts 2,000 code points outside the Basic Multilingual Plane', async () => {
     await renderDraft('🥅'.repeat(2000));
 
-    await pressControl('button', 'Send');
+    await pressButton('Send');
 
     expect(await screen.findByText('Thanks for your feedback')).toBeVisible();
   });
@@ -42,7 +42,7 @@ describe('FeedbackScreen', () => {
     const { api } = await renderDraft('Add Ligue 2');
     api.isReachable = false;
 
-    await pressControl('button', 'Send');
+    await pressButton('Send');
 
     await screen.findByText("Couldn't reach the server");
     expect(screen.getByLabelText('Your message')).toHaveDisplayValue('Add Ligue 2');
@@ -54,7 +54,7 @@ describe('FeedbackScreen', () => {
       throw new HttpError(429, { code: 'rate_limited', message: 'Try again tomorrow.' });
     });
 
-    await pressControl('button', 'Send');
+    await pressButton('Send');
 
     expect(await screen.findByRole('alert')).toHaveTextContent('Try again tomorrow.');
   });
@@ -70,16 +70,16 @@ describe('FeedbackScreen', () => {
   it('asks before discarding a draft', async () => {
     await renderDraft('Add Ligue 2');
 
-    await pressControl('button', 'Back');
+    await pressButton('Back');
 
     expect(await screen.findByText('Discard your message?')).toBeOnTheScreen();
   });
 
   it('closes when the draft is discarded', async () => {
     await renderDraft('Add Ligue 2');
-    await pressControl('button', 'Back');
+    await pressButton('Back');
 
-    await pressControl('button', 'Discard');
+    await pressButton('Discard');
 
     await waitFor(() => expect(screen.queryByLabelText('Your message')).toBeNull());
   });

@@ -1,11 +1,12 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { buildArticle, buildCluster, getTimeMinutesAgo } from '../../dev/inMemoryApi/builders';
+import { buildPost } from '../../dev/inMemoryApi/communityBuilders';
 import { sampleSources, sampleTopics } from '../../dev/inMemoryApi/sampleCatalog';
 import { ReadLaterScreen } from '../../src/screens/readLater/ReadLaterScreen';
 import { usePreferencesStore } from '../../src/store/preferencesStore';
 import { useSavedItemsStore } from '../../src/store/savedItemsStore';
 import { renderScreen } from '../support/render';
-import { pressControl } from '../support/interactions';
+import { pressButton } from '../support/interactions';
 
 const preferences = usePreferencesStore.getState();
 const savedItems = useSavedItemsStore.getState();
@@ -47,27 +48,29 @@ describe('ReadLaterScreen', () => {
   });
 
   it('lists a saved post', async () => {
-    savedItems.savePost({
-      id: 'post-1',
-      type: 'poll',
-      title: 'Who should we sign?',
-      topics: [],
-      options: [],
-      commentCount: 0,
-      status: 'visible',
-      createdAt: getTimeMinutesAgo(5),
-    });
+    savedItems.savePost(buildPost({ title: 'Who should we sign?' }));
 
     await renderScreen(<ReadLaterScreen />);
 
     expect(screen.getByText('Who should we sign?')).toBeVisible();
   });
 
+  it('opens a saved post while offline', async () => {
+    savedItems.savePost(
+      buildPost({ title: 'Our window so far', body: 'We still need a striker.' }),
+    );
+    await renderScreen(<ReadLaterScreen />, { isOnline: false });
+
+    await pressButton('Our window so far');
+
+    expect(await screen.findByText('We still need a striker.')).toBeVisible();
+  });
+
   it('opens a cluster that is absent from the feed while offline', async () => {
     saveCluster('Older deal');
     await renderScreen(<ReadLaterScreen />, { isOnline: false });
 
-    await pressControl('button', 'Older deal');
+    await pressButton('Older deal');
 
     expect(await screen.findByRole('header', { name: '1 source' })).toBeVisible();
   });
@@ -87,7 +90,7 @@ describe('ReadLaterScreen', () => {
     await renderScreen(<ReadLaterScreen />);
     deleteRow('Older deal');
 
-    await pressControl('button', 'Undo');
+    await pressButton('Undo');
 
     expect(screen.getByText(/Saved 1h ago/)).toBeVisible();
   });

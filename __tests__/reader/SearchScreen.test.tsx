@@ -5,7 +5,7 @@ import { sampleSources } from '../../dev/inMemoryApi/sampleCatalog';
 import { usePreferencesStore } from '../../src/store/preferencesStore';
 import { useRecentSearchesStore } from '../../src/store/recentSearchesStore';
 import { renderApp } from '../support/render';
-import { pressControl } from '../support/interactions';
+import { pressButton } from '../support/interactions';
 
 const HEADLINE = 'Napoli sign a striker';
 const { addSearch } = useRecentSearchesStore.getState();
@@ -43,7 +43,7 @@ describe('SearchScreen', () => {
   it('records a search when a result is opened', async () => {
     await renderSearch('napo');
 
-    await pressControl('button', 'Napoli, Serie A');
+    await pressButton('Napoli, Serie A');
 
     expect(getRecentSearches()).toEqual(['napo']);
   });
@@ -52,7 +52,7 @@ describe('SearchScreen', () => {
     await renderSearch('napo');
     await screen.findByText(HEADLINE);
 
-    await pressControl('button', 'Cancel');
+    await pressButton('Cancel');
 
     expect(getRecentSearches()).toEqual([]);
   });
@@ -61,7 +61,7 @@ describe('SearchScreen', () => {
     addSearch('striker');
     await renderSearch();
 
-    await pressControl('button', 'striker');
+    await pressButton('striker');
 
     expect(await screen.findByText(HEADLINE)).toBeVisible();
   });
@@ -73,7 +73,7 @@ describe('SearchScreen', () => {
     ['napoli', 'striker'].forEach(addSearch);
     await renderSearch();
 
-    await pressControl('button', label);
+    await pressButton(label);
 
     expect(getRecentSearches()).toEqual(expected);
   });

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { usePreferencesStore } from '../../src/store/preferencesStore';
 import { renderApp } from '../support/render';
-import { pressControl } from '../support/interactions';
+import { pressButton, pressControl } from '../support/interactions';
 
 const route = { name: 'Settings' } as const;
 
@@ -26,7 +26,7 @@ describe('SettingsScreen', () => {
   it("opens the mail app with the operator's address", async () => {
     const { services } = await renderApp({ route });
 
-    await pressControl('button', /Contact us/);
+    await pressButton(/Contact us/);
 
     expect(services.openExternalUrl).toHaveBeenCalledWith('mailto:team@swoop.example');
   });
@@ -35,7 +35,7 @@ describe('SettingsScreen', () => {
     const openExternalUrl = jest.fn().mockRejectedValue(new Error('no handler for mailto'));
     const { services } = await renderApp({ route, services: { openExternalUrl } });
 
-    await pressControl('button', /Contact us/);
+    await pressButton(/Contact us/);
 
     expect(services.clipboard.setString).toHaveBeenCalledWith('team@swoop.example');
   });
@@ -43,7 +43,7 @@ describe('SettingsScreen', () => {
   it('opens the privacy notice', async () => {
     await renderApp({ route });
 
-    await pressControl('button', 'Privacy and community rules');
+    await pressButton('Privacy and community rules');
 
     expect(screen.getByRole('header', { name: 'On your phone' })).toBeVisible();
   });

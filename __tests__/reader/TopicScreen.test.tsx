@@ -5,7 +5,7 @@ import { sampleSources, sampleTopics } from '../../dev/inMemoryApi/sampleCatalog
 import type { Cluster } from '../../src/api';
 import { usePreferencesStore } from '../../src/store/preferencesStore';
 import { renderApp } from '../support/render';
-import { pressControl } from '../support/interactions';
+import { pressButton } from '../support/interactions';
 
 const { arsenal, chelsea, varela } = sampleTopics;
 
@@ -24,6 +24,25 @@ describe('TopicScreen', () => {
 
     expect(await screen.findByText('Arsenal deal')).toBeVisible();
     expect(screen.queryByText('Chelsea deal')).toBeNull();
+  });
+
+  it("shows no chip for the page's own topic", async () => {
+    await renderTopic(arsenal.id, [buildCluster({ topics: [arsenal, chelsea] })]);
+
+    await screen.findByRole('button', { name: 'Chelsea' });
+    expect(screen.queryByRole('button', { name: 'Arsenal' })).toBeNull();
+  });
+
+  it('offers Follow offline for a topic of a listed cluster', async () => {
+    const api = createInMemoryApi();
+    api.news.clusters = [buildCluster({ topics: [arsenal] })];
+    const { setOnline } = await renderApp({ api });
+    await screen.findByRole('button', { name: 'Arsenal' });
+    await setOnline(false);
+
+    await pressButton('Arsenal');
+
+    expect(await screen.findByRole('button', { name: 'Follow' })).toBeVisible();
   });
 
   it("shows the stage and day of each entry in a player's timeline", async () => {
@@ -59,7 +78,7 @@ describe('TopicScreen', () => {
   it('follows the topic', async () => {
     await renderTopic(arsenal.id);
 
-    await pressControl('button', 'Follow');
+    await pressButton('Follow');
 
     expect(usePreferencesStore.getState().followedTopics).toEqual([arsenal]);
   });
@@ -67,7 +86,7 @@ describe('TopicScreen', () => {
   it('replaces the clusters with a notice when the topic is blocked', async () => {
     await renderTopic(arsenal.id, [buildCluster({ title: 'Arsenal deal', topics: [arsenal] })]);
 
-    await pressControl('button', 'Block');
+    await pressButton('Block');
 
     expect(screen.getByText('You blocked Arsenal')).toBeVisible();
     expect(screen.queryByText('Arsenal deal')).toBeNull();
@@ -77,7 +96,7 @@ describe('TopicScreen', () => {
     usePreferencesStore.getState().setTopicState(arsenal, 'follow');
     await renderApp({ isOnline: false, route: { name: 'Topic', params: { topicId: arsenal.id } } });
 
-    await pressControl('button', 'Following');
+    await pressButton('Following');
 
     expect(usePreferencesStore.getState().followedTopics).toEqual([]);
   });

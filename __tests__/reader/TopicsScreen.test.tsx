@@ -4,7 +4,7 @@ import { sampleTopics } from '../../dev/inMemoryApi/sampleCatalog';
 import { TopicsScreen } from '../../src/screens/topics/TopicsScreen';
 import { selectTopicState, usePreferencesStore } from '../../src/store/preferencesStore';
 import { renderScreen } from '../support/render';
-import { pressControl } from '../support/interactions';
+import { pressButton, pressControl } from '../support/interactions';
 
 const { setTopicState } = usePreferencesStore.getState();
 
@@ -27,7 +27,7 @@ describe('TopicsScreen', () => {
     await renderScreen(<TopicsScreen />);
     await pressControl('radio', 'Block Arsenal');
 
-    await pressControl('button', 'Undo');
+    await pressButton('Undo');
 
     expect(screen.getByRole('radio', { name: 'Follow Arsenal' })).toBeChecked();
   });
@@ -65,7 +65,7 @@ describe('TopicsScreen', () => {
     await screen.findByText("Couldn't reach the server");
     api.isReachable = true;
 
-    await pressControl('button', 'Try again');
+    await pressButton('Try again');
 
     expect(await screen.findByText('Arsenal')).toBeVisible();
   });

@@ -3,18 +3,18 @@ import { sampleTopics } from '../../dev/inMemoryApi/sampleCatalog';
 import { shouldShowOnboarding } from '../../src/store/onboardingStore';
 import { usePreferencesStore } from '../../src/store/preferencesStore';
 import { renderApp } from '../support/render';
-import { pressControl } from '../support/interactions';
+import { pressButton, pressControl } from '../support/interactions';
 
 async function openChooseClubs() {
   await renderApp({ isFirstStart: true });
-  await pressControl('button', 'Get started');
+  await pressButton('Get started');
 }
 
 describe('onboarding', () => {
   it('opens the feed when Welcome is skipped', async () => {
     await renderApp({ isFirstStart: true });
 
-    await pressControl('button', 'Skip');
+    await pressButton('Skip');
 
     expect(await screen.findByRole('tab', { name: 'Top' })).toBeVisible();
   });
@@ -22,7 +22,7 @@ describe('onboarding', () => {
   it('is not shown again after a skip', async () => {
     await renderApp({ isFirstStart: true });
 
-    await pressControl('button', 'Skip');
+    await pressButton('Skip');
 
     expect(shouldShowOnboarding()).toBe(false);
   });
@@ -38,7 +38,7 @@ describe('onboarding', () => {
     await pressControl('checkbox', 'Arsenal');
     await pressControl('checkbox', 'Napoli');
 
-    await pressControl('button', 'Follow 2 clubs');
+    await pressButton('Follow 2 clubs');
 
     expect(usePreferencesStore.getState().followedTopics).toEqual([
       sampleTopics.arsenal,
@@ -69,7 +69,7 @@ describe('onboarding', () => {
     await openChooseClubs();
     await pressControl('checkbox', 'Arsenal');
 
-    await pressControl('button', 'Skip');
+    await pressButton('Skip');
 
     expect(usePreferencesStore.getState().followedTopics).toEqual([]);
   });

@@ -32,13 +32,13 @@ timeoutManager.setTimeoutProvider({
   clearInterval: timer => clearInterval(timer),
 });
 
-export interface RenderOptions {
+interface RenderOptions {
   api?: InMemoryApi;
   services?: Partial<Services>;
   isOnline?: boolean;
 }
 
-export interface RenderAppOptions extends RenderOptions {
+interface RenderAppOptions extends RenderOptions {
   /** A screen to open on top of the tabs. */
   route?: { name: keyof RootStackParamList; params?: object };
   /** The deep link that launches the app. */

@@ -5,6 +5,7 @@ import {
   type QueryClient,
 } from '@tanstack/react-query';
 import { getTopic, type Topic, type TopicPage } from '../api';
+import { getListedClusters } from '../api/clusterCache';
 import { usePreferencesStore } from '../store/preferencesStore';
 
 function findKnownTopic(queryClient: QueryClient, topicId: string): Topic | undefined {
@@ -12,7 +13,10 @@ function findKnownTopic(queryClient: QueryClient, topicId: string): Topic | unde
   const listedTopics = queryClient
     .getQueriesData<InfiniteData<TopicPage>>({ queryKey: ['topics'] })
     .flatMap(([, data]) => data?.pages.flatMap(page => page.items) ?? []);
-  return [...listedTopics, ...followedTopics, ...blockedTopics].find(({ id }) => id === topicId);
+  const clusterTopics = getListedClusters(queryClient).flatMap(cluster => cluster.topics);
+  return [...listedTopics, ...clusterTopics, ...followedTopics, ...blockedTopics].find(
+    ({ id }) => id === topicId,
+  );
 }
 
 /** A topic that the device already holds is available at once, also offline. */

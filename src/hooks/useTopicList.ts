@@ -1,5 +1,6 @@
-import { useInfiniteQuery, type InfiniteData } from '@tanstack/react-query';
-import { listTopics, type Topic, type TopicKind, type TopicPage } from '../api';
+import { useInfiniteQuery } from '@tanstack/react-query';
+import { listTopics, type Topic, type TopicKind } from '../api';
+import { CURSOR_PAGING, flattenPages } from '../api/pages';
 
 const PAGE_SIZE = 60;
 const STALE_TIME_MS = 10 * 60_000;
@@ -9,19 +10,14 @@ interface TopicListParams {
   q?: string;
 }
 
-function flattenPages({ pages }: InfiniteData<TopicPage>): Topic[] {
-  return pages.flatMap(page => page.items);
-}
-
 export function useTopicList({ kind, q }: TopicListParams) {
   const searchText = q?.trim() || undefined;
   return useInfiniteQuery({
     queryKey: ['topics', { kind, searchText }] as const,
     queryFn: ({ pageParam, signal }) =>
       listTopics({ kind, q: searchText, cursor: pageParam, limit: PAGE_SIZE }, { signal }),
-    initialPageParam: undefined as string | undefined,
-    getNextPageParam: page => page.nextCursor,
-    select: flattenPages,
+    ...CURSOR_PAGING,
+    select: flattenPages<Topic>,
     // Results stay on screen while the user types, but not when `kind` changes.
     placeholderData: (previousData, previousQuery) =>
       previousQuery?.queryKey[1].kind === kind ? previousData : undefined,

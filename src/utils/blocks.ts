@@ -15,16 +15,27 @@ export interface VisibleCluster {
   leadArticle: Article;
   articles: Article[];
   sourceCount: number;
-  summary: string;
   imageUrl?: string;
   stageArticle?: Article;
   fees: ReportedFee[];
 }
 
-function findPreferredArticle(articles: Article[], languages: readonly string[]) {
-  return languages
-    .map(language => articles.find(article => article.source.language === language))
-    .find(article => article !== undefined);
+/** True when the deal was confirmed or cancelled after `article` was published. */
+export function predatesOutcome(article: Article, { stage, stageArticle }: Cluster): boolean {
+  return (
+    (stage === 'confirmed' || stage === 'cancelled') &&
+    stageArticle !== undefined &&
+    Date.parse(article.publishedAt) < Date.parse(stageArticle.publishedAt)
+  );
+}
+
+/** Prefers the reader's languages, then articles that don't predate the outcome, then rank. */
+function selectLeadArticle(articles: Article[], cluster: Cluster, languages: readonly string[]) {
+  const candidates =
+    languages
+      .map(language => articles.filter(article => article.source.language === language))
+      .find(languageArticles => languageArticles.length > 0) ?? articles;
+  return candidates.find(article => !predatesOutcome(article, cluster)) ?? candidates[0];
 }
 
 /** Returns null when every source is blocked. Suits a cluster that the reader opened or saved. */
@@ -37,20 +48,17 @@ export function removeBlockedSources(
   if (articles.length === 0) {
     return null;
   }
-  const leadArticle = findPreferredArticle(articles, languages) ?? articles[0];
-  const candidates = [leadArticle, ...articles];
-  const summaryArticle = candidates.find(
-    ({ description, source }) => description && source.language === leadArticle.source.language,
-  );
-  const { stageArticle } = cluster;
+  const stageArticle =
+    cluster.stageArticle && isUnblocked(cluster.stageArticle) ? cluster.stageArticle : undefined;
+  // A listed cluster has one article per source, which can omit `stageArticle`.
+  const leadArticle = selectLeadArticle(articles.concat(stageArticle ?? []), cluster, languages);
   return {
     cluster,
     leadArticle,
     articles,
     sourceCount: new Set(articles.map(article => article.source.id)).size,
-    summary: summaryArticle?.description ?? '',
-    imageUrl: candidates.find(article => article.imageUrl)?.imageUrl,
-    stageArticle: stageArticle && isUnblocked(stageArticle) ? stageArticle : undefined,
+    imageUrl: [leadArticle, ...articles].find(article => article.imageUrl)?.imageUrl,
+    stageArticle,
     fees: cluster.fees.filter(fee => !blockedSourceIds.has(fee.sourceId)),
   };
 }

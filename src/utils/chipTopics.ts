@@ -13,7 +13,7 @@ const COMMENT_ICON_WIDTH = 28;
  * Clubs come first, because the headline already names the player.
  */
 export function selectChipTopics(
-  { topics, stage, commentCount }: Cluster,
+  { topics, stage, commentCount }: Pick<Cluster, 'topics' | 'stage' | 'commentCount'>,
   { width, fontScale }: { width: number; fontScale: number },
 ): Topic[] {
   const clubs = topics.filter(topic => topic.kind === 'club');

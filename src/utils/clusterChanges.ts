@@ -1,5 +1,6 @@
 import type { Cluster, Stage } from '../api';
-import type { VisibleCluster } from './blocks';
+import { predatesOutcome, type VisibleCluster } from './blocks';
+import { STAGE_LABELS } from './stages';
 import { formatCount } from './text';
 
 /** The state of a cluster when the reader last opened it. */
@@ -46,4 +47,18 @@ export function describeClusterChanges(
     changes.push(formatCount(newSourceIds.length, 'new source'));
   }
   return changes.join(' · ');
+}
+
+/**
+ * Returns text such as "Update: done deal, says kicker" when only a source in another language has
+ * reported the outcome that the headline predates, and otherwise ''.
+ */
+export function describeLaterOutcome({
+  cluster,
+  leadArticle,
+  stageArticle,
+}: VisibleCluster): string {
+  return cluster.stage && stageArticle && predatesOutcome(leadArticle, cluster)
+    ? `Update: ${STAGE_LABELS[cluster.stage].toLowerCase()}, says ${stageArticle.source.name}`
+    : '';
 }

@@ -5,6 +5,7 @@ import { spacing } from '../../styles';
 import type { VisibleCluster } from '../../utils/blocks';
 import { ClusterCover } from '../artwork';
 import { AppText } from '../ui';
+import { ClusterSummary } from './ClusterSummary';
 import { DealFacts } from './DealFacts';
 import { SourceList } from './SourceList';
 import { StageBar } from './StageBar';
@@ -15,7 +16,7 @@ export const ClusterOverview = memo(function ClusterOverviewContent({
 }: {
   visibleCluster: VisibleCluster;
 }) {
-  const { cluster, leadArticle, summary, imageUrl } = visibleCluster;
+  const { cluster, leadArticle, imageUrl } = visibleCluster;
   const isCollapsed = usePreferencesStore(state => state.collapsedMode);
   return (
     <>
@@ -29,7 +30,7 @@ export const ClusterOverview = memo(function ClusterOverviewContent({
         >
           {leadArticle.title}
         </AppText>
-        {summary ? <AppText color="textBody">{summary}</AppText> : null}
+        <ClusterSummary visibleCluster={visibleCluster} />
         {cluster.stage && <StageBar stage={cluster.stage} />}
         <DealFacts visibleCluster={visibleCluster} />
       </View>

@@ -1,9 +1,10 @@
+import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
 import { StyleSheet, View } from 'react-native';
 import { colors, radii, spacing } from '../../styles';
 import type { VisibleCluster } from '../../utils/blocks';
 import { formatFeeRange } from '../../utils/fees';
 import { STAGE_LABELS } from '../../utils/stages';
-import { AppText } from '../ui';
+import { AppText, Icon } from '../ui';
 import { ArticleLink } from './ArticleLink';
 
 /** The reported fee, and the headline that set the stage. */
@@ -30,14 +31,17 @@ export function DealFacts({ visibleCluster }: { visibleCluster: VisibleCluster }
           article={stageArticle}
           style={[styles.stageRow, fees.length > 0 && styles.divided]}
         >
-          <AppText variant="caption" color="textMuted">
-            {STAGE_LABELS[cluster.stage]}, according to {stageArticle.source.name}
-          </AppText>
-          {stageArticle.title !== leadArticle.title && (
-            <AppText variant="bodySmall" color="textBody">
-              “{stageArticle.title}”
+          <View style={styles.stageText}>
+            <AppText variant="caption" color="textMuted">
+              {STAGE_LABELS[cluster.stage]}, according to {stageArticle.source.name}
             </AppText>
-          )}
+            {stageArticle.title !== leadArticle.title && (
+              <AppText variant="bodySmall" color="textBody">
+                “{stageArticle.title}”
+              </AppText>
+            )}
+          </View>
+          <Icon icon={ArrowUpRight} size={18} color="placeholder" />
         </ArticleLink>
       )}
     </View>
@@ -59,6 +63,12 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
   },
   fee: { flex: 1 },
-  stageRow: { gap: 2, paddingHorizontal: spacing.row, paddingVertical: spacing.md },
+  stageRow: {
+    flexDirection: 'row',
+    gap: spacing.md,
+    paddingHorizontal: spacing.row,
+    paddingVertical: spacing.md,
+  },
+  stageText: { flex: 1, gap: 2 },
   divided: { borderTopWidth: 1, borderTopColor: colors.border },
 });

@@ -4,7 +4,7 @@ import { selectClusterSnapshot, useOpenedClustersStore } from '../../store/opene
 import { selectIsSaved, useSavedItemsStore } from '../../store/savedItemsStore';
 import { colors, spacing } from '../../styles';
 import type { VisibleCluster } from '../../utils/blocks';
-import { describeClusterChanges } from '../../utils/clusterChanges';
+import { describeClusterChanges, describeLaterOutcome } from '../../utils/clusterChanges';
 import type { CardLayout } from '../../utils/clusterRows';
 import { STAGE_LABELS } from '../../utils/stages';
 import { formatTimeAgo } from '../../utils/time';
@@ -23,16 +23,19 @@ const HEADLINE_PROPS = {
 interface ClusterCardProps {
   visibleCluster: VisibleCluster;
   layout: CardLayout;
+  omittedTopicId?: string;
 }
 
 export const ClusterCard = memo(function ClusterCardContent({
   visibleCluster,
   layout,
+  omittedTopicId,
 }: ClusterCardProps) {
   const { cluster, leadArticle, imageUrl } = visibleCluster;
   const isSaved = useSavedItemsStore(state => selectIsSaved(state, 'cluster', cluster.id));
   const snapshot = useOpenedClustersStore(state => selectClusterSnapshot(state, cluster.id));
   const changes = snapshot && describeClusterChanges(snapshot, visibleCluster);
+  const note = changes || describeLaterOutcome(visibleCluster);
   const isDimmed = snapshot !== undefined && !changes;
   const isCollapsed = layout === 'collapsed';
   const coverProps = { cluster, imageUrl, style: isDimmed && styles.dimmed };
@@ -43,7 +46,7 @@ export const ClusterCard = memo(function ClusterCardContent({
     leadArticle.source.name,
     formatOtherSources(visibleCluster),
     formatTimeAgo(cluster.lastUpdated),
-    changes,
+    note,
     isDimmed && 'Read',
     isSaved && 'Saved',
   ];
@@ -52,7 +55,9 @@ export const ClusterCard = memo(function ClusterCardContent({
     <ClusterPressable
       visibleCluster={visibleCluster}
       accessibilityLabel={labelParts.filter(Boolean).join(', ')}
-      footer={!isCollapsed && <ClusterCardFooter cluster={cluster} />}
+      footer={
+        !isCollapsed && <ClusterCardFooter cluster={cluster} omittedTopicId={omittedTopicId} />
+      }
       style={[styles.card, isCollapsed && styles.collapsedCard]}
       contentStyle={!isCollapsed && styles.content}
     >
@@ -62,9 +67,9 @@ export const ClusterCard = memo(function ClusterCardContent({
           <AppText {...HEADLINE_PROPS[layout]} color={isDimmed ? 'placeholder' : 'text'}>
             {leadArticle.title}
           </AppText>
-          {changes ? (
-            <AppText variant="caption" weight="semiBold" color="brand">
-              {changes}
+          {note ? (
+            <AppText variant="caption" weight="semiBold" color={changes ? 'brand' : 'textMuted'}>
+              {note}
             </AppText>
           ) : null}
         </View>

@@ -10,17 +10,23 @@ import { StageChip } from '../topics/StageChip';
 import { TopicChip } from '../topics/TopicChip';
 import { AppText, Icon } from '../ui';
 
-export function ClusterCardFooter({ cluster }: { cluster: Cluster }) {
+interface ClusterCardFooterProps {
+  cluster: Cluster;
+  omittedTopicId?: string;
+}
+
+export function ClusterCardFooter({ cluster, omittedTopicId }: ClusterCardFooterProps) {
   const navigation = useNavigation<RootNavigation>();
   const windowDimensions = useWindowDimensions();
-  const { stage, topics, commentCount } = cluster;
+  const { stage, commentCount } = cluster;
+  const topics = cluster.topics.filter(topic => topic.id !== omittedTopicId);
   if (!stage && topics.length === 0 && commentCount === 0) {
     return null;
   }
   return (
     <View style={styles.footer}>
       {stage && <StageChip stage={stage} />}
-      {selectChipTopics(cluster, windowDimensions).map((topic, index) => (
+      {selectChipTopics({ topics, stage, commentCount }, windowDimensions).map((topic, index) => (
         // Index keys let the list reuse the chips when it recycles the row.
         <TopicChip
           key={index}

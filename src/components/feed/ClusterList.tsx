@@ -4,11 +4,11 @@ import EyeOff from 'lucide-react-native/icons/eye-off';
 import { useCallback, useEffect, useMemo, useState, type ReactElement, type Ref } from 'react';
 import { StyleSheet, type ScrollViewProps } from 'react-native';
 import type { ClusterListQuery } from '../../hooks/useClusterList';
-import { useContentFilters } from '../../hooks/useContentFilters';
+import { useVisibleClusters } from '../../hooks/useVisibleClusters';
 import { useServices } from '../../services/ServicesContext';
 import { usePreferencesStore } from '../../store/preferencesStore';
 import { selectIsAdFree, useSessionStore } from '../../store/sessionStore';
-import { filterBlockedClusters, type VisibleCluster } from '../../utils/blocks';
+import type { VisibleCluster } from '../../utils/blocks';
 import { buildClusterRows, type ClusterRow } from '../../utils/clusterRows';
 import { loadNextPage } from '../../utils/paging';
 import { EmptyState, ListFooter, RefreshErrorNotice, useRefreshControl } from '../ui';
@@ -25,6 +25,8 @@ interface ClusterListProps extends Pick<ScrollViewProps, 'onScroll' | 'scrollsTo
   query: ClusterListQuery;
   /** `feed` adds large cards and ads. */
   variant?: 'feed' | 'thumbnail';
+  /** The topic of the enclosing page, for which cards show no chip. */
+  omittedTopicId?: string;
   header?: ReactElement;
   /** Shown when the server has no clusters for the query. */
   empty: ReactElement | null;
@@ -37,6 +39,7 @@ interface ClusterListProps extends Pick<ScrollViewProps, 'onScroll' | 'scrollsTo
 export function ClusterList({
   query,
   variant = 'thumbnail',
+  omittedTopicId,
   header,
   empty,
   renderCluster,
@@ -45,7 +48,7 @@ export function ClusterList({
   const clusters = query.data;
   const navigation = useNavigation();
   const { AdCard } = useServices().ads;
-  const filters = useContentFilters();
+  const visibleClusters = useVisibleClusters(clusters);
   const isCollapsed = usePreferencesStore(state => state.collapsedMode);
   const isAdFree = useSessionStore(selectIsAdFree);
   const [sheetCluster, setSheetCluster] = useState<VisibleCluster>();
@@ -55,13 +58,8 @@ export function ClusterList({
   const hasLargeCards = variant === 'feed';
   const hasAds = variant === 'feed' && !isAdFree;
   const rows = useMemo(
-    () =>
-      buildClusterRows(filterBlockedClusters(clusters ?? [], filters), {
-        isCollapsed,
-        hasLargeCards,
-        hasAds,
-      }),
-    [clusters, filters, isCollapsed, hasLargeCards, hasAds],
+    () => buildClusterRows(visibleClusters, { isCollapsed, hasLargeCards, hasAds }),
+    [visibleClusters, isCollapsed, hasLargeCards, hasAds],
   );
 
   // FlashList never calls onEndReached for an empty list, so paging past blocked pages starts here.
@@ -78,11 +76,15 @@ export function ClusterList({
       }
       return (
         renderCluster?.(row.visibleCluster, { isLast: index === rows.length - 1 }) ?? (
-          <ClusterCard visibleCluster={row.visibleCluster} layout={row.type} />
+          <ClusterCard
+            visibleCluster={row.visibleCluster}
+            layout={row.type}
+            omittedTopicId={omittedTopicId}
+          />
         )
       );
     },
-    [AdCard, renderCluster, rows.length],
+    [AdCard, omittedTopicId, renderCluster, rows.length],
   );
 
   function renderEmptyState() {

@@ -7,7 +7,7 @@ function CardSkeleton({ layout }: { layout: CardLayout }) {
   return (
     <View style={styles.card}>
       {layout !== 'collapsed' && (
-        <View style={styles.byline}>
+        <View style={styles.row}>
           <SkeletonBlock width={22} height={22} />
           <SkeletonBlock width="42%" height={12} />
         </View>
@@ -26,6 +26,12 @@ function CardSkeleton({ layout }: { layout: CardLayout }) {
         )}
       </View>
       {layout === 'large' && <SkeletonBlock height={sizes.coverHeight} radius={radii.cover} />}
+      {layout !== 'collapsed' && (
+        <View style={styles.row}>
+          <SkeletonBlock width={72} height={sizes.chipSmall} />
+          <SkeletonBlock width={84} height={sizes.chipSmall} />
+        </View>
+      )}
     </View>
   );
 }
@@ -49,11 +55,12 @@ export function ClusterListSkeleton({ isCollapsed, hasLargeCards }: ClusterListS
 const styles = StyleSheet.create({
   card: {
     gap: spacing.gap,
-    padding: spacing.gutter,
+    paddingHorizontal: spacing.gutter,
+    paddingVertical: spacing.row,
     borderBottomWidth: 1,
     borderColor: colors.divider,
   },
-  byline: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   headlineRow: { flexDirection: 'row', gap: spacing.md },
   headline: { flex: 1, gap: spacing.gap },
 });

@@ -72,6 +72,7 @@ export function TopicScreen({ route }: RootScreenProps<'Topic'>) {
     return (
       <ClusterList
         query={clustersQuery}
+        omittedTopicId={topicId}
         renderCluster={isPlayer ? renderTimelineEntry : undefined}
         onScroll={event => setIsScrolled(event.nativeEvent.contentOffset.y > HEADER_TITLE_OFFSET)}
         header={
