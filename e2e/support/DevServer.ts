@@ -3,7 +3,7 @@ import { expect, type APIRequestContext } from '@playwright/test';
 import type { Cluster, Source } from '../../src/api';
 import { API_URL } from './environment';
 
-export interface ArticleInput {
+interface ArticleInput {
   sourceId: string;
   title: string;
   description?: string;

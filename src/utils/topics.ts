@@ -1,6 +1,6 @@
 import type { Topic, TopicKind } from '../api';
 
-export const TOPIC_KIND_LABELS: Record<TopicKind, string> = {
+const TOPIC_KIND_LABELS: Record<TopicKind, string> = {
   club: 'Club',
   league: 'League',
   player: 'Player',

@@ -17,7 +17,7 @@ import type { RootScreenProps } from '../../navigation/types';
 import { unblockSourceWithUndo, unblockTopicWithUndo } from '../../store/blockActions';
 import { usePreferencesStore } from '../../store/preferencesStore';
 import { spacing } from '../../styles';
-import { TOPIC_KIND_LABELS } from '../../utils/topics';
+import { describeTopic } from '../../utils/topics';
 
 const AVATAR_SIZE = 36;
 const BLOCK_HINT = 'Press and hold a story to block its source or a topic.';
@@ -52,7 +52,7 @@ export function BlockedScreen({ navigation }: RootScreenProps<'Blocked'>) {
               <PanelRow
                 key={topic.id}
                 label={topic.name}
-                description={TOPIC_KIND_LABELS[topic.kind]}
+                description={describeTopic(topic)}
                 leading={<TopicAvatar topic={topic} size={AVATAR_SIZE} />}
                 trailing={
                   <UnblockButton name={topic.name} onPress={() => unblockTopicWithUndo(topic)} />
