@@ -29,6 +29,7 @@ CREATE TABLE source_feeds (
 CREATE TABLE topics (
     id              text PRIMARY KEY,
     name            text NOT NULL,
+    short_name      text,
     kind            text NOT NULL CHECK (kind IN ('club', 'league', 'player', 'general')),
     aliases         text[] NOT NULL DEFAULT '{}',
     -- textfold.FoldPhrase of the name and of every alias, ambiguous ones included.

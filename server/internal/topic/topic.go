@@ -21,6 +21,7 @@ var ErrNotFound = apperror.New(apperror.NotFound, "not_found", "We couldn't find
 type Topic struct {
 	ID         string
 	Name       string
+	ShortName  *string
 	Kind       string
 	Code       *string
 	Colors     pq.StringArray `gorm:"type:text[]"`
@@ -112,7 +113,7 @@ func FindTopics(db *gorm.DB, topicIDs []string) (map[string]Topic, error) {
 	return topicsByID, nil
 }
 
-const topicColumns = `topics.id, topics.name, topics.kind, topics.code, topics.colors,
+const topicColumns = `topics.id, topics.name, topics.short_name, topics.kind, topics.code, topics.colors,
 	topics.country, topics.position, leagues.name AS league_name`
 
 func joinLeagues(db *gorm.DB) *gorm.DB {
