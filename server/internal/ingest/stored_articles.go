@@ -3,6 +3,7 @@ package ingest
 import (
 	"database/sql"
 	"encoding/json"
+	"errors"
 	"fmt"
 	"slices"
 	"time"
@@ -66,7 +67,7 @@ func visitArticles(query *gorm.DB, visit func(article *storedArticle)) error {
 			visit(article)
 		}
 	}
-	return reader.Wait()
+	return errors.Join(reader.Wait(), rows.Err())
 }
 
 func readArticleChunks(rows *sql.Rows, chunks chan<- []*storedArticle) error {
@@ -94,7 +95,7 @@ func scanArticleChunk(rows *sql.Rows) ([]*storedArticle, error) {
 		}
 		articles = append(articles, article)
 	}
-	return articles, rows.Err()
+	return articles, nil
 }
 
 // decodeAnalyses runs concurrently because JSON decoding is the largest cost of a poll.
