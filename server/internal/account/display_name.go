@@ -45,6 +45,9 @@ func (s *Service) SetDisplayName(ctx context.Context, userID uuid.UUID, displayN
 	if err != nil {
 		return User{}, err
 	}
+	if user.SuspendedAt != nil {
+		return User{}, newDisplayNameError("You can't change your name while your account is suspended")
+	}
 	columns := map[string]any{"display_name": displayName, "display_name_key": buildDisplayNameKey(displayName)}
 	if user.RulesAcceptedAt == nil {
 		if !acceptsRules {

@@ -31,6 +31,16 @@ func TestSetDisplayNameStoresNormalizedName(t *testing.T) {
 	}
 }
 
+func TestSetDisplayNameRejectsSuspendedMember(t *testing.T) {
+	f := newFixture(t)
+	userID := f.CreateMember(t).UserID
+	require.NoError(t, f.db.Exec("UPDATE users SET suspended_at = now()").Error)
+
+	_, err := f.SetDisplayName(t.Context(), userID, "North Bank", false)
+
+	assert.ErrorContains(t, err, "suspended")
+}
+
 func TestSetDisplayNameNamesTheBrokenRule(t *testing.T) {
 	f := newFixture(t)
 	_, err := f.SetDisplayName(t.Context(), f.CreateMember(t).UserID, "Zé_Tom", false)
