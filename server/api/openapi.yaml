@@ -758,6 +758,7 @@ components:
         id: { $ref: '#/components/schemas/TopicId' }
         name: { type: string }
         kind: { $ref: '#/components/schemas/TopicKind' }
+        shortName: { type: string, description: "A club's name on chips, when `name` is long." }
         code: { type: string, description: "A club's short code, such as ARS." }
         colors:
           type: array

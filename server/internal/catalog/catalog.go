@@ -46,6 +46,7 @@ type Topic struct {
 	AmbiguousAliases []string `json:"ambiguous_aliases"`
 	// PopularityRank ascends from 1 within a Kind.
 	PopularityRank int      `json:"popularity_rank"`
+	ShortName      string   `json:"short_name"`
 	Code           string   `json:"code"`
 	Colors         []string `json:"colors"`
 	LeagueID       string   `json:"league_id"`

@@ -22,6 +22,7 @@ type topicRow struct {
 	CustomAliases    pq.StringArray `gorm:"type:text[]"`
 	SearchPhrases    pq.StringArray `gorm:"type:text[]"`
 	PopularityRank   int
+	ShortName        string         `gorm:"default:null"`
 	Code             string         `gorm:"default:null"`
 	Colors           pq.StringArray `gorm:"type:text[]"`
 	LeagueID         string         `gorm:"default:null"`
@@ -44,7 +45,7 @@ func ListTopics(ctx context.Context, db *gorm.DB) ([]catalog.Topic, error) {
 	for index, row := range rows {
 		topics[index] = catalog.Topic{
 			ID: row.ID, Name: row.Name, Kind: row.Kind, Aliases: row.Aliases, AmbiguousAliases: row.AmbiguousAliases,
-			PopularityRank: row.PopularityRank, Code: row.Code, Colors: row.Colors, LeagueID: row.LeagueID,
+			PopularityRank: row.PopularityRank, ShortName: row.ShortName, Code: row.Code, Colors: row.Colors, LeagueID: row.LeagueID,
 			Country: row.Country, Position: row.Position, ClubID: row.ClubID,
 		}
 	}
@@ -70,14 +71,14 @@ func loadTopics(tx *gorm.DB, topics []catalog.Topic) error {
 
 func upsertTopics(tx *gorm.DB, rows []topicRow) error {
 	upsert := buildUpsert("id", "name", "kind", "aliases", "ambiguous_aliases", "custom_aliases", "search_phrases",
-		"popularity_rank", "code", "colors", "league_id", "country", "position", "club_id")
+		"popularity_rank", "short_name", "code", "colors", "league_id", "country", "position", "club_id")
 	return tx.Clauses(upsert).Create(&rows).Error
 }
 
 func newTopicRow(topic catalog.Topic) topicRow {
 	row := topicRow{
 		ID: topic.ID, Name: topic.Name, Kind: topic.Kind, PopularityRank: topic.PopularityRank,
-		Code: topic.Code, Colors: topic.Colors, LeagueID: topic.LeagueID,
+		ShortName: topic.ShortName, Code: topic.Code, Colors: topic.Colors, LeagueID: topic.LeagueID,
 		Country: topic.Country, Position: topic.Position, ClubID: topic.ClubID,
 		// A nil array would be stored as NULL.
 		Aliases:          append(pq.StringArray{}, topic.Aliases...),

@@ -30,6 +30,7 @@ func convertTopic(row topic.Topic) api.Topic {
 		ID:         row.ID,
 		Name:       row.Name,
 		Kind:       api.TopicKind(row.Kind),
+		ShortName:  row.ShortName,
 		Code:       row.Code,
 		LeagueName: row.LeagueName,
 		Country:    row.Country,
