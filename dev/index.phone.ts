@@ -1,3 +1,4 @@
+import '../src/services/installSecureRandom';
 import { NativeModules } from 'react-native';
 import { nativeServices } from '../src/app/nativeServices';
 import { registerApp } from '../src/app/registerApp';

@@ -17,6 +17,7 @@ import '../support/render';
 
 jest.mock('@react-native-clipboard/clipboard', () => ({ setString: jest.fn() }));
 jest.mock('react-native-bootsplash', () => ({ hide: jest.fn(async () => {}) }));
+jest.mock('react-native-get-random-values', () => ({}));
 jest.mock('react-native-keychain', () => ({
   ACCESSIBLE: {},
   getGenericPassword: async () => false,

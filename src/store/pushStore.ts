@@ -5,9 +5,17 @@ import { createLenientArraySchema, createPersistedStore } from './createPersiste
 // The server lists at most 5 notifications at a time.
 const MAX_DISPLAYED_CLUSTER_IDS = 20;
 
+// React Native's types omit this global; installSecureRandom defines it.
+declare const crypto: { getRandomValues(array: Uint8Array): Uint8Array };
+
+/** Without `random`, react-native-uuid uses Math.random, which is predictable. */
+function generateDeviceToken(): string {
+  return uuid.v4({ random: [...crypto.getRandomValues(new Uint8Array(16))] });
+}
+
 const schema = z.object({
   /** The secret that identifies this device to the server. */
-  deviceToken: z.uuid().catch(() => uuid.v4()),
+  deviceToken: z.uuid().catch(generateDeviceToken),
   /** The user's choice on this device. Delivery also needs the OS permission. */
   isPushEnabled: z.boolean().catch(false),
   /** True from the first registration attempt until the server confirms the removal. */
