@@ -1,7 +1,7 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { z } from 'zod';
 import { create, type StoreApi } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
+import { deviceStorage } from './deviceStorage';
 
 interface PersistedStoreOptions<Data> {
   /** The AsyncStorage key. */
@@ -33,7 +33,7 @@ export function createPersistedStore<Data extends object, Actions extends object
       {
         name,
         version,
-        storage: createJSONStorage<unknown>(() => AsyncStorage),
+        storage: createJSONStorage<unknown>(() => deviceStorage),
         // Data of another version keeps every field that the current schema accepts.
         migrate: storedData => storedData,
         merge: (storedData, state) => ({ ...state, ...schema.safeParse(storedData).data }),

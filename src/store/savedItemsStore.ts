@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { z } from 'zod';
 import { create } from 'zustand';
 import type { Cluster, Post, SavedItemType } from '../api';
+import { deviceStorage } from './deviceStorage';
 import { clusterSchema, postSchema, timestampSchema } from './schemas';
 import { useSyncStore, type SyncChange } from './syncStore';
 
@@ -44,15 +45,13 @@ export function buildSaveChange({ itemType, itemId, savedAt }: SavedItem): SyncC
   return { action: itemType === 'cluster' ? 'saveCluster' : 'savePost', itemId, savedAt };
 }
 
-async function writeChangedItems(previousItems: SavedItem[], items: SavedItem[]): Promise<void> {
+function writeChangedItems(previousItems: SavedItem[], items: SavedItem[]): void {
   const storedItems = new Set(previousItems);
   const keys = new Set(items.map(getSavedItemKey));
   const changedItems = items.filter(item => !storedItems.has(item));
   const removedKeys = previousItems.map(getSavedItemKey).filter(key => !keys.has(key));
-  await Promise.all([
-    ...changedItems.map(item => AsyncStorage.setItem(getSavedItemKey(item), JSON.stringify(item))),
-    ...removedKeys.map(key => AsyncStorage.removeItem(key)),
-  ]);
+  changedItems.forEach(item => deviceStorage.setItem(getSavedItemKey(item), JSON.stringify(item)));
+  removedKeys.forEach(key => deviceStorage.removeItem(key));
 }
 
 function sortNewestFirst(items: SavedItem[]): SavedItem[] {

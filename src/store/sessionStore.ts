@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { create } from 'zustand';
 import { createJSONStorage, persist, type StateStorage } from 'zustand/middleware';
 import type { Profile, Session } from '../api';
+import { addWriteRetry } from './deviceStorage';
 import { profileSchema } from './schemas';
 import { showToast } from './toastStore';
 
@@ -55,7 +56,9 @@ export const useSessionStore = create<SessionState>()(
 );
 
 export async function hydrateSessionStore(secureStorage: StateStorage): Promise<void> {
-  useSessionStore.persist.setOptions({ storage: createJSONStorage(() => secureStorage) });
+  useSessionStore.persist.setOptions({
+    storage: createJSONStorage(() => addWriteRetry(secureStorage)),
+  });
   await useSessionStore.persist.rehydrate();
 }
 
