@@ -3,7 +3,6 @@ import {
   type NativeStackScreenProps,
 } from '@react-navigation/native-stack';
 import { useEffect } from 'react';
-import { Platform } from 'react-native';
 import { ChooseNameScreen } from '../screens/auth/ChooseNameScreen';
 import { CredentialsScreen } from '../screens/auth/CredentialsScreen';
 import { EnterCodeScreen } from '../screens/auth/EnterCodeScreen';
@@ -25,9 +24,6 @@ export type SignInScreenProps<RouteName extends keyof SignInParamList> = NativeS
   RouteName
 >;
 
-// iOS cannot present the resumed action's sheet until this modal has finished closing.
-const RESUME_DELAY_MS = Platform.OS === 'ios' ? 550 : 0;
-
 const SignInStack = createNativeStackNavigator<SignInParamList>();
 
 function endSignInFlow(): void {
@@ -35,9 +31,7 @@ function endSignInFlow(): void {
   useSignInFlowStore.setState({}, true);
   if (selectHasDisplayName(useSessionStore.getState())) {
     useCodeRequestStore.getState().setCodeRequest(null);
-    if (pendingAction) {
-      setTimeout(pendingAction, RESUME_DELAY_MS);
-    }
+    pendingAction?.();
   }
 }
 
@@ -53,7 +47,7 @@ export function SignInNavigator({ navigation }: RootScreenProps<'SignIn'>) {
   }, [hasDisplayName, navigation]);
   useEffect(() => endSignInFlow, []);
 
-  // A completed sign-in registers every screen, so the current one stays while the modal closes.
+  // A completed sign-in registers every screen, so the current one stays during the transition.
   return (
     <SignInStack.Navigator screenOptions={{ headerShown: false }}>
       {(!isSignedIn || hasDisplayName) && (

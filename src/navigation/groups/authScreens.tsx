@@ -1,7 +1,7 @@
 import type { NavigatorScreenParams, PathConfigMap } from '@react-navigation/native';
 import { EditProfileScreen } from '../../screens/profile/EditProfileScreen';
 import { SignInNavigator, type SignInParamList } from '../SignInNavigator';
-import { Stack } from '../stack';
+import { SLIDE_UP_OPTIONS, Stack } from '../stack';
 
 export type AuthParamList = {
   SignIn: NavigatorScreenParams<SignInParamList> | undefined;
@@ -14,11 +14,7 @@ export const authLinks: PathConfigMap<AuthParamList> = {
 
 export const authScreens = (
   <Stack.Group>
-    <Stack.Screen
-      name="SignIn"
-      component={SignInNavigator}
-      options={{ presentation: 'fullScreenModal' }}
-    />
+    <Stack.Screen name="SignIn" component={SignInNavigator} options={SLIDE_UP_OPTIONS} />
     <Stack.Screen name="EditProfile" component={EditProfileScreen} />
   </Stack.Group>
 );

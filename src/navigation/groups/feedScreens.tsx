@@ -8,7 +8,10 @@ export type FeedParamList = {
   ArticleBrowser: { url: string; title: string };
 };
 
-export const feedLinks: PathConfigMap<FeedParamList> = { ClusterDetail: 'clusters/:clusterId' };
+// The pattern refuses an id that would change the path of the API request.
+export const feedLinks: PathConfigMap<FeedParamList> = {
+  ClusterDetail: 'clusters/:clusterId([A-Za-z0-9-]+)',
+};
 
 export const feedScreens = (
   <Stack.Group>

@@ -27,7 +27,8 @@ export const readerScreens = (
   <Stack.Group>
     <Stack.Screen name="Welcome" component={WelcomeScreen} />
     <Stack.Screen name="ChooseClubs" component={ChooseClubsScreen} />
-    <Stack.Screen name="Topic" component={TopicScreen} getId={({ params }) => params.topicId} />
+    {/* No getId: it reorders routes, which leaves a native stack unresponsive. */}
+    <Stack.Screen name="Topic" component={TopicScreen} />
     <Stack.Screen name="Search" component={SearchScreen} options={{ animation: 'fade' }} />
     <Stack.Screen name="Blocked" component={BlockedScreen} />
     <Stack.Screen name="Settings" component={SettingsScreen} />

@@ -1,6 +1,6 @@
 import type { PathConfigMap } from '@react-navigation/native';
 import { SubscriptionScreen } from '../../screens/subscription/SubscriptionScreen';
-import { Stack } from '../stack';
+import { SLIDE_UP_OPTIONS, Stack } from '../stack';
 
 export type SubscriptionParamList = {
   Subscription: undefined;
@@ -11,7 +11,7 @@ export const subscriptionLinks: PathConfigMap<SubscriptionParamList> = {
 };
 
 export const subscriptionScreens = (
-  <Stack.Group screenOptions={{ presentation: 'fullScreenModal' }}>
+  <Stack.Group screenOptions={SLIDE_UP_OPTIONS}>
     <Stack.Screen name="Subscription" component={SubscriptionScreen} />
   </Stack.Group>
 );
