@@ -1,5 +1,13 @@
+import { useIsFocused } from '@react-navigation/native';
 import { createContext, useContext, useState, type ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import {
+  Keyboard,
+  KeyboardAvoidingView,
+  Platform,
+  ScrollView,
+  StyleSheet,
+  View,
+} from 'react-native';
 import Modal from 'react-native-modal';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -41,6 +49,8 @@ export function BottomSheet({
 }: BottomSheetProps) {
   const insets = useSafeAreaInsets();
   const frame = useSafeAreaFrame();
+  // A notification or link can open another screen, which the sheet must not cover.
+  const isScreenFocused = useIsFocused();
   // The minimum is 1: react-native-animatable replaces a duration of 0 with its default.
   const durationMs = useReducedMotion() ? 1 : durationsMs.normal;
   const [closeRequest, setCloseRequest] = useState<{ afterClose?: () => void }>();
@@ -59,7 +69,7 @@ export function BottomSheet({
 
   return (
     <Modal
-      isVisible={isVisible && !closeRequest}
+      isVisible={isVisible && isScreenFocused && !closeRequest}
       aria-label={title ?? 'Options'}
       animationInTiming={durationMs}
       animationOutTiming={durationMs}
@@ -74,7 +84,11 @@ export function BottomSheet({
       onBackButtonPress={dismissSheet}
       onBackdropPress={dismissSheet}
       onSwipeComplete={dismissSheet}
-      onModalHide={completeCloseRequest}
+      onModalWillShow={Keyboard.dismiss}
+      // On iOS, onModalHide precedes the native dismissal. Android sends no onDismiss.
+      {...(Platform.OS === 'ios'
+        ? { onDismiss: completeCloseRequest }
+        : { onModalHide: completeCloseRequest })}
       style={styles.modal}
     >
       <KeyboardAvoidingView
