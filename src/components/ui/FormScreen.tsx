@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { spacing } from '../../styles';
 import { Screen } from './Screen';
+import { useScrollToFocusedInput } from './useScrollToFocusedInput';
 
 interface FormScreenProps {
   header: ReactNode;
@@ -11,11 +12,19 @@ interface FormScreenProps {
 }
 
 export function FormScreen({ header, children, footer }: FormScreenProps) {
+  const { scrollRef, contentRef, scrollHandlers } = useScrollToFocusedInput();
   return (
     <Screen avoidsKeyboard>
       {header}
-      <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
-        {children}
+      <ScrollView
+        ref={scrollRef}
+        keyboardShouldPersistTaps="handled"
+        scrollEventThrottle={16}
+        {...scrollHandlers}
+      >
+        <View ref={contentRef} style={styles.content}>
+          {children}
+        </View>
       </ScrollView>
       {footer && <View style={styles.footer}>{footer}</View>}
     </Screen>
