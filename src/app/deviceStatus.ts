@@ -16,9 +16,13 @@ export async function trackDeviceStatus(): Promise<void> {
     NetInfo.addEventListener(state => setOnline(isOnline(state))),
   );
   focusManager.setEventListener(setFocused => {
-    const subscription = AppState.addEventListener('change', status =>
-      setFocused(status === 'active'),
-    );
+    const subscription = AppState.addEventListener('change', status => {
+      setFocused(status === 'active');
+      if (status === 'active') {
+        // NetInfo misses the changes that happen while the app is suspended.
+        NetInfo.refresh();
+      }
+    });
     return () => subscription.remove();
   });
   onlineManager.setOnline(isOnline(await NetInfo.fetch()));
