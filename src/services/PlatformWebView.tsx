@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useRef, useState } from 'react';
 import { BackHandler } from 'react-native';
 import { WebView } from 'react-native-webview';
@@ -11,9 +12,10 @@ const ALL_ORIGINS = ['*'];
 export function PlatformWebView({ url, onProgress, onUrlChange, onError }: WebViewProps) {
   const webViewRef = useRef<WebView>(null);
   const [canGoBack, setCanGoBack] = useState(false);
+  const isScreenFocused = useIsFocused();
 
   useEffect(() => {
-    if (!canGoBack) {
+    if (!canGoBack || !isScreenFocused) {
       return;
     }
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
@@ -21,7 +23,7 @@ export function PlatformWebView({ url, onProgress, onUrlChange, onError }: WebVi
       return true;
     });
     return () => subscription.remove();
-  }, [canGoBack]);
+  }, [canGoBack, isScreenFocused]);
 
   return (
     <WebView
@@ -43,6 +45,7 @@ export function PlatformWebView({ url, onProgress, onUrlChange, onError }: WebVi
       onContentProcessDidTerminate={onError}
       onRenderProcessGone={onError}
       setSupportMultipleWindows={false}
+      mediaCapturePermissionGrantType="deny"
       allowsBackForwardNavigationGestures
       allowsInlineMediaPlayback
     />
