@@ -31,6 +31,7 @@ func TestAnalyzeDropsOtherNews(t *testing.T) {
 	for title, language := range map[string]string{
 		"Marsh seals Everton win over Fulham":              "en",
 		"Everton move up to fourth":                        "en",
+		"Marsh shines as Everton bid farewell to Europe":   "en",
 		"New signing Marsh faces knee surgery":             "en",
 		"Transfer betting: best bets for deadline day":     "en",
 		"Rugby club sign Quillfeather on two-year deal":    "en",
