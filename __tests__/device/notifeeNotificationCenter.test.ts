@@ -75,6 +75,24 @@ describe.each(['onForegroundEvent', 'onBackgroundEvent'] as const)('%s', eventSo
     expect(listener).toHaveBeenCalledWith('7');
   });
 
+  it('consumes the initial notification of a reported tap', async () => {
+    subscribeListener();
+    mockNotifee.getInitialNotification.mockClear();
+
+    await emitEvent(EventType.PRESS);
+
+    expect(mockNotifee.getInitialNotification).toHaveBeenCalledTimes(1);
+  });
+
+  it('keeps the initial notification of a tap that precedes the first listener', async () => {
+    createNotifeeNotificationCenter();
+    mockNotifee.getInitialNotification.mockClear();
+
+    await emitEvent(EventType.PRESS);
+
+    expect(mockNotifee.getInitialNotification).not.toHaveBeenCalled();
+  });
+
   it('ignores a dismissal', async () => {
     const listener = subscribeListener();
 

@@ -54,8 +54,10 @@ export function createNotifeeNotificationCenter(): NotificationCenter {
   }
 
   async function handleEvent({ type, detail }: Event) {
-    if (type === EventType.PRESS) {
+    if (type === EventType.PRESS && openListeners.size > 0) {
       emitOpen(detail.notification);
+      // Android keeps each tap until this call reads it, so the next mount would open it again.
+      await notifee.getInitialNotification();
     }
   }
 
