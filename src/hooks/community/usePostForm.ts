@@ -6,16 +6,15 @@ import { useDraftsStore } from '../../store/draftsStore';
 import {
   EMPTY_POST_DRAFT,
   publishablePostSchema,
-  toPostInput,
   type PostDraft,
 } from '../../utils/community/postDraft';
 import { useRequireSignIn } from '../useRequireSignIn';
-import { useCreatePost } from './usePosts';
+import { DraftConflictError, usePublishDraft, type ConflictResolution } from './usePublishDraft';
 
 /** The Compose form. It starts from the stored draft and stores every change. */
 export function usePostForm(onPublished: () => void) {
   const requireSignIn = useRequireSignIn();
-  const { mutate: createPost, isPending, error, variables } = useCreatePost();
+  const { mutate: publishDraft, isPending, error, variables, reset } = usePublishDraft();
   const postDraft = useDraftsStore(state => state.postDraft);
   const form = useForm<PostDraft>({
     resolver: zodResolver(publishablePostSchema),
@@ -40,20 +39,26 @@ export function usePostForm(onPublished: () => void) {
     }
   }, [postDraft, isSubmitted, trigger]);
 
-  function publishStoredDraft() {
+  function publishStoredDraft(resolution?: ConflictResolution) {
     // Signing in to another account clears the draft before this runs.
-    const storedDraft = useDraftsStore.getState().postDraft;
-    if (storedDraft) {
-      createPost(toPostInput(storedDraft.id, storedDraft.values), { onSuccess: onPublished });
+    const draft = useDraftsStore.getState().postDraft;
+    if (draft) {
+      publishDraft({ draft, resolution }, { onSuccess: onPublished });
     }
   }
+
+  const isConflict = error instanceof DraftConflictError;
+  const hasFailed = error !== null && !isConflict && variables.draft.id === postDraft?.id;
 
   return {
     form,
     hasDraft: postDraft !== null,
     isPublishing: isPending,
     /** Why the server did not publish the draft. An edit clears it. */
-    failure: error && variables?.id === postDraft?.id ? describeError(error) : undefined,
+    failure: hasFailed ? describeError(error) : undefined,
+    conflict: isConflict
+      ? { earlierPost: error.earlierPost, onResolve: publishStoredDraft, onClose: reset }
+      : undefined,
     submitForm: form.handleSubmit(() => requireSignIn('publish your post', publishStoredDraft)),
     discardDraft: () => form.reset(EMPTY_POST_DRAFT),
   };

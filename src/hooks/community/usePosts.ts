@@ -1,31 +1,20 @@
-import {
-  useInfiniteQuery,
-  useMutation,
-  useMutationState,
-  useQuery,
-  useQueryClient,
-} from '@tanstack/react-query';
+import { useInfiniteQuery, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import {
-  createPost,
   deletePost,
   describeError,
   getPost,
   listOwnPosts,
   listPosts,
   type Post,
-  type PostInput,
   type PostSort,
 } from '../../api';
-import { useDraftsStore } from '../../store/draftsStore';
 import { useSavedItemsStore } from '../../store/savedItemsStore';
 import { showToast } from '../../store/toastStore';
 import { CURSOR_PAGING, flattenPages } from '../../api/pages';
-import { addCachedPost, findCachedPost, removeCachedPost, updateListedPost } from './cache';
-import { recordContribution, recordSuspension, showMutationError } from './mutationEffects';
+import { findCachedPost, removeCachedPost, updateListedPost } from './cache';
+import { showMutationError } from './mutationEffects';
 import { communityKeys } from './queryKeys';
-
-const CREATE_POST_MUTATION_KEY = ['createPost'];
 
 export function usePostList(list: PostSort | 'own') {
   return useInfiniteQuery({
@@ -41,7 +30,10 @@ export function usePostList(list: PostSort | 'own') {
 }
 
 /** Resolves to null for a deleted or hidden post (404), and for a link with a malformed id (400). */
-async function fetchAvailablePost(postId: string, signal: AbortSignal): Promise<Post | null> {
+export async function fetchAvailablePost(
+  postId: string,
+  signal?: AbortSignal,
+): Promise<Post | null> {
   try {
     return await getPost(postId, { signal });
   } catch (error) {
@@ -75,32 +67,6 @@ export function usePost(postId: string) {
 
   const post = data === undefined ? findCachedPost(queryClient, postId) : data;
   return { post, isUnavailable: data === null, error, refetch };
-}
-
-export function useCreatePost() {
-  const queryClient = useQueryClient();
-  return useMutation({
-    mutationKey: CREATE_POST_MUTATION_KEY,
-    mutationFn: (input: PostInput) => createPost(input),
-    onSuccess: ({ post, awardedBadges }) => {
-      const { postDraft, clearPostDraft } = useDraftsStore.getState();
-      if (postDraft?.id === post.id) {
-        clearPostDraft();
-      }
-      addCachedPost(queryClient, post);
-      recordContribution(queryClient, awardedBadges);
-      showToast('Posted');
-    },
-    onError: recordSuspension,
-  });
-}
-
-/** Returns a value that changes whenever the member publishes a post. */
-export function useLastPublicationTime(): number | undefined {
-  return useMutationState({
-    filters: { mutationKey: CREATE_POST_MUTATION_KEY, status: 'success' },
-    select: mutation => mutation.state.submittedAt,
-  }).at(-1);
 }
 
 export function useDeletePost(onDeleted?: () => void) {

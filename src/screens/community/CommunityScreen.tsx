@@ -6,7 +6,7 @@ import { ContributionNotice } from '../../components/community/ContributionNotic
 import { NoPostsState } from '../../components/community/NoPostsState';
 import { PostList } from '../../components/community/PostList';
 import { LargeTitleHeader, Screen, SegmentedControl } from '../../components/ui';
-import { useLastPublicationTime } from '../../hooks/community/usePosts';
+import { useLastPublicationTime } from '../../hooks/community/usePublishDraft';
 import { spacing } from '../../styles';
 
 const SORT_SEGMENTS: { value: PostSort; label: string }[] = [

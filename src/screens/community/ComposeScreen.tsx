@@ -6,6 +6,7 @@ import { useController } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import type { ErrorDescription, PostType } from '../../api';
 import { ContributionNotice } from '../../components/community/ContributionNotice';
+import { DraftConflictSheet } from '../../components/compose/DraftConflictSheet';
 import { PollOptionFields } from '../../components/compose/PollOptionFields';
 import { StoryFields } from '../../components/compose/StoryFields';
 import { TopicsField } from '../../components/compose/TopicsField';
@@ -52,8 +53,8 @@ function announceSavedDraft() {
 function ComposeForm() {
   const navigation = useNavigation();
   const canContribute = useCanContribute();
-  const { form, hasDraft, isPublishing, failure, submitForm, discardDraft } = usePostForm(() =>
-    navigation.goBack(),
+  const { form, hasDraft, isPublishing, failure, conflict, submitForm, discardDraft } = usePostForm(
+    () => navigation.goBack(),
   );
   const { control } = form;
   const { value: type, onChange: setType } = useController({ control, name: 'type' }).field;
@@ -67,7 +68,6 @@ function ComposeForm() {
       <ScreenHeader
         title="New post"
         leading="close"
-
         trailing={
           <Button
             label="Post"
@@ -121,6 +121,7 @@ function ComposeForm() {
         onConfirm={discardDraft}
         onClose={() => setIsConfirmingDiscard(false)}
       />
+      {conflict && <DraftConflictSheet {...conflict} />}
     </FormScreen>
   );
 }
