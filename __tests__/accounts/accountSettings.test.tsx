@@ -6,9 +6,9 @@ import { AccountSettingsSection } from '../../src/components/settings/AccountSet
 import { usePreferencesStore } from '../../src/store/preferencesStore';
 import { useSavedItemsStore } from '../../src/store/savedItemsStore';
 import { useSessionStore } from '../../src/store/sessionStore';
+import { pressButton } from '../support/interactions';
 import { renderScreen } from '../support/render';
 import { signIn } from '../support/signIn';
-import { pressButton } from './interactions';
 
 const { arsenal } = sampleTopics;
 const { setTopicState, setHideOtherLanguages } = usePreferencesStore.getState();

@@ -4,9 +4,9 @@ import { HttpError } from '../../dev/inMemoryApi/router';
 import type { Profile } from '../../src/api';
 import { ProfileScreen } from '../../src/screens/profile/ProfileScreen';
 import { useSessionStore } from '../../src/store/sessionStore';
+import { fillField, pressButton } from '../support/interactions';
 import { renderScreen } from '../support/render';
 import { signIn } from '../support/signIn';
-import { fillField, pressButton } from './interactions';
 
 function renderSignedInProfile(profileOverrides: Partial<Profile> = {}) {
   const api = createInMemoryApi();
@@ -59,6 +59,25 @@ it('shows the edited name', async () => {
   await pressButton('Save');
 
   expect(await screen.findByText('clock_end')).toBeOnTheScreen();
+});
+
+it('asks before discarding an edited name', async () => {
+  await renderSignedInProfile();
+  await pressButton('Edit profile');
+  await fillField('Display name', 'clock_end');
+
+  await pressButton('Back');
+
+  expect(await screen.findByText('Discard your new name?')).toBeOnTheScreen();
+});
+
+it('leaves Edit profile at once when the name is unchanged', async () => {
+  await renderSignedInProfile();
+  await pressButton('Edit profile');
+
+  await pressButton('Back');
+
+  expect(screen.queryByLabelText('Display name')).not.toBeOnTheScreen();
 });
 
 it("shows the server's reason for refusing a name", async () => {

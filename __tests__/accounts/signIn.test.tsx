@@ -7,9 +7,9 @@ import { Button } from '../../src/components/ui';
 import { useRequireSignIn } from '../../src/hooks/useRequireSignIn';
 import { useSessionStore } from '../../src/store/sessionStore';
 import { useSignInFlowStore } from '../../src/store/signInStore';
+import { fillField, listRequestBodies, pressButton } from '../support/interactions';
 import { renderScreen } from '../support/render';
 import { signIn } from '../support/signIn';
-import { fillField, listRequestBodies, pressButton } from './interactions';
 
 const EMAIL = 'nia@example.com';
 const VERIFY_PATH = '/v1/auth/verify-code';
@@ -37,6 +37,11 @@ async function selectPasswordMethod() {
   await fireEventAsync.press(screen.getByRole('tab', { name: 'Password' }));
 }
 
+/** `fillField` blurs the field afterwards, which fails once a correct code has unmounted it. */
+async function enterCode(code: string) {
+  await fireEventAsync.changeText(await screen.findByLabelText('6-digit code'), code);
+}
+
 describe('an action that needs an account', () => {
   it('runs at once for a member', async () => {
     const api = createInMemoryApi();
@@ -57,7 +62,7 @@ describe('an action that needs an account', () => {
     const { onVote } = await pressVote();
     await requestLink();
 
-    await fillField('6-digit code', ' 123 456 ');
+    await enterCode(' 123 456 ');
 
     await waitFor(() => expect(onVote).toHaveBeenCalledTimes(1));
   });
@@ -87,7 +92,7 @@ describe('an action that needs an account', () => {
     const { onVote } = await pressVote();
     onVote.mockImplementation(() => useSessionStore.getState().profile?.displayName);
     await requestLink('new@example.com');
-    await fillField('6-digit code', SAMPLE_CODE);
+    await enterCode(SAMPLE_CODE);
 
     await fillField('Display name', 'away_end');
     await pressButton('Accept rules and join');
@@ -165,7 +170,7 @@ describe('the code screen', () => {
     await pressVote();
     await requestLink();
 
-    await fillField('6-digit code', '000000');
+    await enterCode('000000');
 
     expect(
       await screen.findByRole('alert', { name: 'That code is wrong or has expired' }),
@@ -175,10 +180,10 @@ describe('the code screen', () => {
   it('starts a new code when a digit follows a rejected one', async () => {
     await pressVote();
     await requestLink();
-    await fillField('6-digit code', '000000');
+    await enterCode('000000');
     await screen.findByRole('alert');
 
-    await fillField('6-digit code', '0000001');
+    await enterCode('0000001');
 
     expect(screen.getByLabelText('6-digit code')).toHaveDisplayValue('1');
   });
@@ -187,7 +192,7 @@ describe('the code screen', () => {
     const { api, onVote } = await pressVote();
     await requestLink();
     api.isReachable = false;
-    await fillField('6-digit code', SAMPLE_CODE);
+    await enterCode(SAMPLE_CODE);
     await screen.findByRole('alert', { name: "Couldn't reach the server" });
 
     api.isReachable = true;
@@ -216,7 +221,7 @@ describe('a new password', () => {
       await fillField('New password', 'correct horse');
       await pressButton('Send me a code');
 
-      await fillField('6-digit code', SAMPLE_CODE);
+      await enterCode(SAMPLE_CODE);
 
       await waitFor(() => expect(onVote).toHaveBeenCalled());
       expect(listRequestBodies(api, VERIFY_PATH)).toEqual([

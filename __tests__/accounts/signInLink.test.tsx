@@ -2,9 +2,9 @@ import { screen } from '@testing-library/react-native';
 import { createInMemoryApi } from '../../dev/inMemoryApi';
 import { SAMPLE_CODE } from '../../dev/inMemoryApi/accountRoutes';
 import { useCodeRequestStore } from '../../src/store/signInStore';
+import { fillField, listRequestBodies, pressButton } from '../support/interactions';
 import { renderApp } from '../support/render';
 import { signIn } from '../support/signIn';
-import { fillField, listRequestBodies, pressButton } from './interactions';
 
 const VERIFY_PATH = '/v1/auth/verify-code';
 

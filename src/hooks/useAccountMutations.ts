@@ -1,4 +1,4 @@
-import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { useMutation } from '@tanstack/react-query';
 import { deleteAccount, describeError, updateProfile, type ProfileInput } from '../api';
 import { removeAccountFromDevice, signOutDevice } from '../store/accountActions';
 import { useSessionStore } from '../store/sessionStore';
@@ -6,14 +6,9 @@ import { hasPendingOperations, sendPendingOperations } from '../store/syncAction
 import { showToast } from '../store/toastStore';
 
 export function useUpdateProfile() {
-  const queryClient = useQueryClient();
   return useMutation({
     mutationFn: (input: ProfileInput) => updateProfile(input),
-    onSuccess: profile => {
-      useSessionStore.getState().setProfile(profile);
-      // Loaded posts and comments hold the former name.
-      queryClient.invalidateQueries({ queryKey: ['community'] });
-    },
+    onSuccess: profile => useSessionStore.getState().setProfile(profile),
   });
 }
 

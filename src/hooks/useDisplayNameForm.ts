@@ -11,18 +11,14 @@ const formSchema = z.object({ displayName: displayNameSchema });
 interface DisplayNameFormOptions {
   /** True where the submit button also accepts the community rules. */
   acceptsRules?: boolean;
-  onSuccess?: () => void;
 }
 
-export function useDisplayNameForm({ acceptsRules, onSuccess }: DisplayNameFormOptions) {
+export function useDisplayNameForm({ acceptsRules }: DisplayNameFormOptions = {}) {
   const displayName = useSessionStore(state => state.profile?.displayName ?? '');
   const form = useForm({ resolver: zodResolver(formSchema), defaultValues: { displayName } });
-  const { mutate, isPending } = useUpdateProfile();
+  const { mutate, isPending, isSuccess } = useUpdateProfile();
   const submitForm = form.handleSubmit(values =>
-    mutate(
-      { ...values, acceptsRules },
-      { onSuccess, onError: error => showServerError(form, error) },
-    ),
+    mutate({ ...values, acceptsRules }, { onError: error => showServerError(form, error) }),
   );
-  return { form, submitForm, isPending };
+  return { form, submitForm, isPending, isSaved: isSuccess };
 }

@@ -1,9 +1,11 @@
+import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Monogram } from '../../components/artwork';
 import { DISPLAY_NAME_FIELD_PROPS } from '../../components/auth/fieldProps';
 import { FormError } from '../../components/auth/FormError';
 import {
   Button,
+  DiscardDraftGuard,
   FormScreen,
   FormTextField,
   OfflineBanner,
@@ -18,9 +20,15 @@ import { spacing } from '../../styles';
 export function EditProfileScreen({ navigation }: RootScreenProps<'EditProfile'>) {
   const userId = useSessionStore(state => state.profile?.id ?? '');
   const isOnline = useIsOnline();
-  const { form, submitForm, isPending } = useDisplayNameForm({
-    onSuccess: () => navigation.goBack(),
-  });
+  const { form, submitForm, isPending, isSaved } = useDisplayNameForm();
+
+  // An effect runs after the render that disables DiscardDraftGuard; a mutation callback runs before it.
+  useEffect(() => {
+    if (isSaved) {
+      navigation.goBack();
+    }
+  }, [isSaved, navigation]);
+
   return (
     <FormScreen header={<ScreenHeader title="Edit profile" />}>
       <OfflineBanner message="You're offline. Connect to change your name." hasMargins={false} />
@@ -37,6 +45,10 @@ export function EditProfileScreen({ navigation }: RootScreenProps<'EditProfile'>
       />
       <FormError message={form.formState.errors.root?.message} />
       <Button label="Save" isLoading={isPending} disabled={!isOnline} onPress={submitForm} />
+      <DiscardDraftGuard
+        hasDraft={form.formState.isDirty && !isSaved}
+        title="Discard your new name?"
+      />
     </FormScreen>
   );
 }
