@@ -4,6 +4,7 @@ import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import { View } from 'react-native';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useLinkActions } from '../../hooks/useLinkActions';
 import { STORE_DETAILS } from '../../services/billing/storeDetails';
 import { useServices } from '../../services/ServicesContext';
 import { Button, Panel, PanelRow, StatusChip } from '../ui';
@@ -14,7 +15,11 @@ const TITLE = "You're ad-free";
 
 export function ActiveSubscription({ adFreeUntil }: { adFreeUntil: string }) {
   const navigation = useNavigation();
-  const { billing, openExternalUrl } = useServices();
+  const { billing } = useServices();
+  const { openLinkExternally: openStoreSubscriptions } = useLinkActions({
+    title: 'Manage subscription',
+    url: STORE_DETAILS[billing.store].subscriptionsUrl,
+  });
   useAnnouncement(TITLE);
   return (
     <SubscriptionLayout
@@ -23,11 +28,7 @@ export function ActiveSubscription({ adFreeUntil }: { adFreeUntil: string }) {
       footer={
         <View>
           <Button label="Done" onPress={navigation.goBack} />
-          <Button
-            label="Manage subscription"
-            variant="link"
-            onPress={() => openExternalUrl(STORE_DETAILS[billing.store].subscriptionsUrl)}
-          />
+          <Button label="Manage subscription" variant="link" onPress={openStoreSubscriptions} />
           <SubscriptionTerms />
         </View>
       }

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
+import { useLinkActions } from '../../hooks/useLinkActions';
 import { STORE_DETAILS } from '../../services/billing/storeDetails';
 import { useServices } from '../../services/ServicesContext';
 import { sizes, spacing } from '../../styles';
@@ -8,17 +9,18 @@ import { AppText, Touchable } from '../ui';
 /** The renewal statement and the links that the stores require beside a subscription offer. */
 export function SubscriptionTerms() {
   const navigation = useNavigation();
-  const { billing, openExternalUrl } = useServices();
+  const { billing } = useServices();
+  const { openLinkExternally: openStoreTerms } = useLinkActions({
+    title: 'Terms of use',
+    url: STORE_DETAILS[billing.store].termsUrl,
+  });
   return (
     <View>
       <AppText variant="caption" color="textMuted" align="center">
         Renews automatically until cancelled.
       </AppText>
       <View style={styles.links}>
-        <TermsLink
-          label="Terms of use"
-          onPress={() => openExternalUrl(STORE_DETAILS[billing.store].termsUrl)}
-        />
+        <TermsLink label="Terms of use" onPress={openStoreTerms} />
         <TermsLink label="Privacy notice" onPress={() => navigation.navigate('Legal')} />
       </View>
     </View>
