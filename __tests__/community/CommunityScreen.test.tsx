@@ -3,9 +3,10 @@ import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { RefreshControl } from 'react-native';
 import { buildPoll, buildPost } from '../../dev/inMemoryApi/communityBuilders';
 import { CommunityScreen } from '../../src/screens/community/CommunityScreen';
+import { listRequestBodies, pressButton } from '../support/interactions';
 import { renderScreen } from '../support/render';
 import { signIn } from '../support/signIn';
-import { createCommunityApi, createErrorHandler, getPostedBodies, pressButton } from './support';
+import { createCommunityApi, createErrorHandler } from './support';
 
 describe('the list', () => {
   it('requests the most active posts when that sort is selected', async () => {
@@ -135,7 +136,7 @@ describe('a poll', () => {
 
     await selectOption(/Overpriced/);
 
-    expect(getPostedBodies(api, `/v1/posts/${poll.id}/votes`)).toEqual([
+    expect(listRequestBodies(api, `/v1/posts/${poll.id}/votes`)).toEqual([
       { optionId: poll.options[0].id },
     ]);
   });

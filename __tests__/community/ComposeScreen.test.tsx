@@ -1,14 +1,9 @@
 import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { CommunityScreen } from '../../src/screens/community/CommunityScreen';
+import { fillField, listRequestBodies, pressButton } from '../support/interactions';
 import { renderScreen } from '../support/render';
 import { signIn } from '../support/signIn';
-import {
-  createCommunityApi,
-  createErrorHandler,
-  fillField,
-  getPostedBodies,
-  pressButton,
-} from './support';
+import { createCommunityApi, createErrorHandler } from './support';
 
 const TITLE = 'Who should Arsenal sign up front?';
 
@@ -45,7 +40,7 @@ it('publishes the topic selected in the picker', async () => {
   await pressButton('Post');
 
   await waitFor(() =>
-    expect(getPostedBodies(api, '/v1/posts')).toMatchObject([{ topicIds: ['arsenal'] }]),
+    expect(listRequestBodies(api, '/v1/posts')).toMatchObject([{ topicIds: ['arsenal'] }]),
   );
 });
 
@@ -90,7 +85,7 @@ it('publishes a poll without its removed option', async () => {
   await pressButton('Post');
 
   await waitFor(() =>
-    expect(getPostedBodies(api, '/v1/posts')).toMatchObject([
+    expect(listRequestBodies(api, '/v1/posts')).toMatchObject([
       { options: ['Emil Sørby', 'Nobody'] },
     ]),
   );
@@ -125,8 +120,8 @@ it('repeats the same request, id included, after a failure', async () => {
 
   await pressButton('Post');
 
-  await waitFor(() => expect(getPostedBodies(api, '/v1/posts')).toHaveLength(2));
-  const [firstBody, secondBody] = getPostedBodies(api, '/v1/posts');
+  await waitFor(() => expect(listRequestBodies(api, '/v1/posts')).toHaveLength(2));
+  const [firstBody, secondBody] = listRequestBodies(api, '/v1/posts');
   expect(secondBody).toEqual(firstBody);
 });
 

@@ -3,9 +3,10 @@ import type { InMemoryApi } from '../../dev/inMemoryApi';
 import { buildMember, buildModerationItem } from '../../dev/inMemoryApi/communityBuilders';
 import type { ModerationActionInput, ModerationItem, Role } from '../../src/api';
 import { ModerationSettingsRow } from '../../src/components/moderation/ModerationSettingsRow';
+import { listRequestBodies, pressButton } from '../support/interactions';
 import { renderApp, renderScreen } from '../support/render';
 import { signIn } from '../support/signIn';
-import { createCommunityApi, getPostedBodies, pressButton } from './support';
+import { createCommunityApi } from './support';
 
 const author = buildMember('itk_insider');
 const reportedComment = buildModerationItem({ author });
@@ -23,7 +24,9 @@ async function renderModeration({
 }
 
 function expectAction(api: InMemoryApi, expected: ModerationActionInput) {
-  return waitFor(() => expect(getPostedBodies(api, '/v1/moderation/actions')).toEqual([expected]));
+  return waitFor(() =>
+    expect(listRequestBodies(api, '/v1/moderation/actions')).toEqual([expected]),
+  );
 }
 
 it.each([

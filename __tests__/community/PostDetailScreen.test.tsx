@@ -1,9 +1,10 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import { buildPost } from '../../dev/inMemoryApi/communityBuilders';
 import { selectSavedPost, useSavedItemsStore } from '../../src/store/savedItemsStore';
+import { pressButton } from '../support/interactions';
 import { renderApp } from '../support/render';
 import { signIn } from '../support/signIn';
-import { createCommunityApi, pressButton } from './support';
+import { createCommunityApi } from './support';
 
 const post = buildPost({
   body: 'Left-footed and quick.',

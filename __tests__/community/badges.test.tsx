@@ -2,11 +2,12 @@ import { screen } from '@testing-library/react-native';
 import { getTimeMinutesAgo } from '../../dev/inMemoryApi/builders';
 import { buildBadge, buildMember, buildPost } from '../../dev/inMemoryApi/communityBuilders';
 import type { Badge } from '../../src/api';
-import { MemberActivityList } from '../../src/components/community/MemberActivityList';
+import { ProfileScreen } from '../../src/screens/profile/ProfileScreen';
 import { selectFeaturedBadges } from '../../src/utils/community/badges';
+import { fillField, pressButton } from '../support/interactions';
 import { renderApp, renderScreen } from '../support/render';
 import { signIn } from '../support/signIn';
-import { createCommunityApi, fillField, pressButton } from './support';
+import { createCommunityApi } from './support';
 
 describe('selectFeaturedBadges', () => {
   const selectNames = (badges: Badge[]) => selectFeaturedBadges(badges).map(({ name }) => name);
@@ -33,31 +34,31 @@ describe('selectFeaturedBadges', () => {
   });
 });
 
-describe('MemberActivityList', () => {
-  async function renderActivity() {
+describe('Profile', () => {
+  async function renderProfile() {
     const author = buildMember('northbank_nia');
     const api = createCommunityApi({ posts: [buildPost({ author, title: 'My own post' })] });
     signIn(api, author);
-    await renderScreen(<MemberActivityList header={null} />, { api });
+    await renderScreen(<ProfileScreen />, { api });
   }
 
   it.each(['Comments: 38', 'First post, Earned', 'Commenter, 38 of 50'])(
     'shows "%s"',
     async label => {
-      await renderActivity();
+      await renderProfile();
 
       expect(await screen.findByLabelText(label)).toBeOnTheScreen();
     },
   );
 
   it("lists the member's posts", async () => {
-    await renderActivity();
+    await renderProfile();
 
     expect(await screen.findByText('My own post')).toBeOnTheScreen();
   });
 
   it('lists the remaining badges under See all', async () => {
-    await renderActivity();
+    await renderProfile();
 
     await pressButton('See all badges');
 

@@ -7,15 +7,10 @@ import {
   getPostTarget,
 } from '../../dev/inMemoryApi/communityBuilders';
 import type { Comment, Post } from '../../src/api';
+import { fillField, listRequestBodies, pressButton } from '../support/interactions';
 import { renderApp } from '../support/render';
 import { signIn } from '../support/signIn';
-import {
-  createCommunityApi,
-  createErrorHandler,
-  fillField,
-  getPostedBodies,
-  pressButton,
-} from './support';
+import { createCommunityApi, createErrorHandler } from './support';
 
 const member = buildMember('northbank_nia');
 const post = buildPost();
@@ -102,8 +97,8 @@ it('retries a comment with the same id', async () => {
 
   await pressButton('Retry');
 
-  await waitFor(() => expect(getPostedBodies(api, '/v1/comments')).toHaveLength(2));
-  const [firstBody, secondBody] = getPostedBodies(api, '/v1/comments');
+  await waitFor(() => expect(listRequestBodies(api, '/v1/comments')).toHaveLength(2));
+  const [firstBody, secondBody] = listRequestBodies(api, '/v1/comments');
   expect(secondBody).toEqual(firstBody);
 });
 

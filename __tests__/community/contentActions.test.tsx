@@ -3,9 +3,10 @@ import { buildMember, buildPost } from '../../dev/inMemoryApi/communityBuilders'
 import type { Profile } from '../../src/api';
 import { BlockedMembersSection } from '../../src/components/community/BlockedMembersSection';
 import { CommunityScreen } from '../../src/screens/community/CommunityScreen';
+import { listRequestBodies, pressButton } from '../support/interactions';
 import { renderScreen } from '../support/render';
 import { signIn } from '../support/signIn';
-import { createCommunityApi, getPostedBodies, pressButton } from './support';
+import { createCommunityApi } from './support';
 
 const author = buildMember('xg_tom');
 
@@ -25,7 +26,7 @@ it('reports a post with the selected reason', async () => {
   await pressButton('Spam');
 
   await screen.findByText(/A moderator will take a look/);
-  expect(getPostedBodies(api, '/v1/reports')).toEqual([
+  expect(listRequestBodies(api, '/v1/reports')).toEqual([
     { targetType: 'post', targetId: post.id, reason: 'spam' },
   ]);
 });
@@ -37,7 +38,7 @@ it('reports the author of a post', async () => {
   await pressButton('Abuse');
 
   await screen.findByText(/A moderator will take a look/);
-  expect(getPostedBodies(api, '/v1/reports')).toEqual([
+  expect(listRequestBodies(api, '/v1/reports')).toEqual([
     { targetType: 'member', targetId: author.id, reason: 'abuse' },
   ]);
 });
@@ -91,7 +92,7 @@ it('lets a moderator hide a post', async () => {
   await pressButton('Hide post');
 
   await screen.findByText('Hidden from the community');
-  expect(getPostedBodies(api, '/v1/moderation/actions')).toEqual([
+  expect(listRequestBodies(api, '/v1/moderation/actions')).toEqual([
     { action: 'hide', targetType: 'post', targetId: post.id },
   ]);
 });

@@ -7,16 +7,11 @@ import {
 } from '../../dev/inMemoryApi/communityBuilders';
 import type { CommunityState } from '../../dev/inMemoryApi/sampleCommunity';
 import type { CommentInput, CommentPage, RealtimeEvent } from '../../src/api';
+import { fillField, listRequestBodies, pressButton } from '../support/interactions';
 import { renderApp } from '../support/render';
 import { signIn } from '../support/signIn';
 import { FakeRealtimeServer } from './FakeRealtimeServer';
-import {
-  createCommunityApi,
-  createErrorHandler,
-  fillField,
-  getPostedBodies,
-  pressButton,
-} from './support';
+import { createCommunityApi, createErrorHandler } from './support';
 
 const member = buildMember('northbank_nia');
 const poll = buildPoll();
@@ -96,6 +91,16 @@ it('closes a post that was removed', async () => {
   expect(await screen.findByText('This post is no longer available')).toBeOnTheScreen();
 });
 
+it("keeps the composer's text when the post is removed", async () => {
+  const { api, sendEvent } = await renderLivePoll();
+  await fillField('Add a comment', 'Half a thought');
+  api.community.posts = [];
+
+  await sendEvent({ type: 'post:removed' });
+
+  expect(await screen.findByText('Half a thought')).toBeOnTheScreen();
+});
+
 it('fetches the comments that it missed while disconnected', async () => {
   const { api, sendEvent } = await renderLivePoll();
   api.community.comments = [comment];
@@ -125,7 +130,7 @@ it('replaces a failed comment that the server did store', async () => {
   await fillField('Add a comment', 'What a signing');
   await pressButton('Send comment');
   await screen.findByText('Not sent');
-  const [input] = getPostedBodies(api, '/v1/comments') as CommentInput[];
+  const [input] = listRequestBodies(api, '/v1/comments') as CommentInput[];
 
   await sendEvent({ type: 'comment:new', comment: buildComment(target, input), commentCount: 1 });
 

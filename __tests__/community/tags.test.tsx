@@ -3,9 +3,10 @@ import { buildCluster } from '../../dev/inMemoryApi/builders';
 import { sampleTopics } from '../../dev/inMemoryApi/sampleCatalog';
 import type { Profile, Tag } from '../../src/api';
 import { ClusterDiscussion } from '../../src/components/comments/ClusterDiscussion';
+import { fillField, pressButton } from '../support/interactions';
 import { renderScreen } from '../support/render';
 import { signIn } from '../support/signIn';
-import { createCommunityApi, createErrorHandler, fillField, pressButton } from './support';
+import { createCommunityApi, createErrorHandler } from './support';
 
 const cluster = buildCluster({ topics: [sampleTopics.arsenal] });
 

@@ -1,5 +1,6 @@
 import { screen, userEvent } from '@testing-library/react-native';
 import type { Profile } from '../../src/api';
+import { pressButton } from '../support/interactions';
 import { renderApp } from '../support/render';
 import { signIn } from '../support/signIn';
 import { createDeviceEnvironment, rejectReceipts, YEARLY_PRODUCT_ID } from './deviceEnvironment';
@@ -7,10 +8,6 @@ import { createDeviceEnvironment, rejectReceipts, YEARLY_PRODUCT_ID } from './de
 const route = { name: 'Subscription' } as const;
 const SUBSCRIBE_LABEL = 'Subscribe for £14.99 a year';
 const ACTIVE_TITLE = "You're ad-free";
-
-async function pressButton(name: string) {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
 
 async function renderSignedIn(profileOverrides?: Partial<Profile>) {
   const { api, services } = createDeviceEnvironment();

@@ -1,5 +1,9 @@
 import { StyleSheet, View } from 'react-native';
-import { useIsSendingComment, useSendComment } from '../../hooks/community/useComments';
+import {
+  discardUnsentComment,
+  useIsSendingComment,
+  useSendComment,
+} from '../../hooks/community/useComments';
 import { useCanContribute } from '../../hooks/community/useMember';
 import { useRequireSignIn } from '../../hooks/useRequireSignIn';
 import { useDraftsStore, type UnsentComment } from '../../store/draftsStore';
@@ -8,7 +12,7 @@ import { spacing } from '../../styles';
 import { AppText, InlineError, TextButton } from '../ui';
 import { CommentBubble } from './CommentBubble';
 
-const { editUnsentComment, removeUnsentComment } = useDraftsStore.getState();
+const { editUnsentComment } = useDraftsStore.getState();
 
 /** A comment that is being sent, or that failed and waits for the member's decision. */
 export function PendingComment({ comment }: { comment: UnsentComment }) {
@@ -48,7 +52,7 @@ export function PendingComment({ comment }: { comment: UnsentComment }) {
             <TextButton
               label="Discard"
               color="textBody"
-              onPress={() => removeUnsentComment(comment.id)}
+              onPress={() => discardUnsentComment(comment)}
             />
           </View>
         </View>

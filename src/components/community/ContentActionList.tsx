@@ -10,13 +10,12 @@ import Trash from 'lucide-react-native/icons/trash';
 import UserRoundX from 'lucide-react-native/icons/user-round-x';
 import type { Comment, Post } from '../../api';
 import { useSetMemberBlocked } from '../../hooks/community/useBlockedMembers';
+import { useCopyText } from '../../hooks/community/useCopyText';
 import { useIsModerator, useMemberId } from '../../hooks/community/useMember';
 import { useCreateModerationAction } from '../../hooks/community/useModeration';
 import { usePostActions } from '../../hooks/community/usePostActions';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useRequireSignIn } from '../../hooks/useRequireSignIn';
-import { useServices } from '../../services/ServicesContext';
-import { showToast } from '../../store/toastStore';
 import { getContentType, isPost, type Content } from '../../utils/community/content';
 import { SheetRow } from '../ui';
 
@@ -107,14 +106,8 @@ function PostRows({ post }: { post: Post }) {
 }
 
 function CopyTextRow({ comment }: { comment: Comment }) {
-  const { clipboard } = useServices();
-
-  function copyText() {
-    clipboard.setString(comment.text);
-    showToast('Copied');
-  }
-
-  return <SheetRow label="Copy text" icon={Copy} onPress={copyText} />;
+  const copyText = useCopyText();
+  return <SheetRow label="Copy text" icon={Copy} onPress={() => copyText(comment.text)} />;
 }
 
 function ModerationRow({ content, disabled }: { content: Content; disabled: boolean }) {

@@ -1,8 +1,8 @@
-import { useNavigation } from '@react-navigation/native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { ModerationItem } from '../../api';
+import { useOpenTarget } from '../../hooks/community/useOpenTarget';
 import { colors, getHitSlop, radii, sizes, spacing } from '../../styles';
 import { REPORT_REASON_LABELS, type CommentTarget } from '../../utils/community/content';
 import { formatCount } from '../../utils/text';
@@ -70,21 +70,12 @@ function ItemStatus({ item }: { item: ModerationItem }) {
 }
 
 function TargetLink({ label, target }: { label: string; target: CommentTarget }) {
-  const navigation = useNavigation();
-
-  function openTarget() {
-    if (target.targetType === 'post') {
-      navigation.navigate('PostDetail', { postId: target.targetId });
-    } else {
-      navigation.navigate('ClusterDetail', { clusterId: target.targetId });
-    }
-  }
-
+  const openTarget = useOpenTarget();
   return (
     <Touchable
       accessibilityRole="link"
       hitSlop={getHitSlop(sizes.chipLarge)}
-      onPress={openTarget}
+      onPress={() => openTarget(target)}
       style={styles.link}
     >
       <AppText variant="caption" color="textMuted" numberOfLines={1} style={styles.linkLabel}>

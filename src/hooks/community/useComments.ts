@@ -14,7 +14,7 @@ import {
   type CommentPage,
 } from '../../api';
 import { useDraftsStore, type UnsentComment } from '../../store/draftsStore';
-import { showToast } from '../../store/toastStore';
+import { showToast, showUndoToast } from '../../store/toastStore';
 import { getRoom, type CommentTarget } from '../../utils/community/content';
 import { CURSOR_PAGING, flattenPages } from '../../api/pages';
 import { addCachedComment, removeCachedComment, setCachedCommentCount } from './cache';
@@ -28,7 +28,7 @@ import { communityKeys } from './queryKeys';
 
 const SEND_COMMENT_MUTATION_KEY = ['sendComment'];
 
-const { markCommentFailed, removeUnsentComment } = useDraftsStore.getState();
+const { addUnsentComment, markCommentFailed, removeUnsentComment } = useDraftsStore.getState();
 
 export type CommentRow =
   { type: 'sent'; comment: Comment } | { type: 'unsent'; comment: UnsentComment };
@@ -98,6 +98,11 @@ export function useIsSendingComment(commentId: string): boolean {
     predicate: mutation => (mutation.state.variables as UnsentComment).id === commentId,
   });
   return requestCount > 0;
+}
+
+export function discardUnsentComment(comment: UnsentComment): void {
+  removeUnsentComment(comment.id);
+  showUndoToast('Comment discarded', () => addUnsentComment(comment));
 }
 
 export function useDeleteComment() {

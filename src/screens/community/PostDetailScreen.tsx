@@ -1,5 +1,4 @@
 import Bookmark from 'lucide-react-native/icons/bookmark';
-import MessageSquareOff from 'lucide-react-native/icons/message-square-off';
 import Share from 'lucide-react-native/icons/share';
 import { useState } from 'react';
 import type { Post } from '../../api';
@@ -8,20 +7,15 @@ import { ContentActionsSheet } from '../../components/community/ContentActionsSh
 import { LoadErrorState } from '../../components/community/LoadErrorState';
 import { PostLayout } from '../../components/community/PostLayout';
 import { PostSkeleton } from '../../components/community/PostSkeleton';
-import {
-  AppText,
-  Divider,
-  EmptyState,
-  IconButton,
-  Screen,
-  ScreenHeader,
-} from '../../components/ui';
+import { UnavailablePost } from '../../components/community/UnavailablePost';
+import { AppText, Divider, IconButton, Screen, ScreenHeader } from '../../components/ui';
 import { usePostActions } from '../../hooks/community/usePostActions';
 import { usePost } from '../../hooks/community/usePosts';
 import type { RootScreenProps } from '../../navigation/types';
 
 export function PostDetailScreen({ navigation, route }: RootScreenProps<'PostDetail'>) {
-  const { post, isUnavailable, error, refetch } = usePost(route.params.postId);
+  const { postId } = route.params;
+  const { post, isUnavailable, error, refetch } = usePost(postId);
   const [areActionsOpen, setAreActionsOpen] = useState(false);
 
   function closeScreen() {
@@ -34,14 +28,7 @@ export function PostDetailScreen({ navigation, route }: RootScreenProps<'PostDet
     return (
       <Screen>
         <ScreenHeader title="Post" />
-        {isUnavailable && (
-          <EmptyState
-            icon={MessageSquareOff}
-            title="This post is no longer available"
-            hint="Its author deleted it, or a moderator hid it."
-            action={{ label: 'Go back', onPress: closeScreen }}
-          />
-        )}
+        {isUnavailable && <UnavailablePost postId={postId} onClose={closeScreen} />}
         {error && !isUnavailable && (
           <LoadErrorState title="Couldn't load this post" query={{ error, refetch }} />
         )}

@@ -1,8 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import AtSign from 'lucide-react-native/icons/at-sign';
 import Settings from 'lucide-react-native/icons/settings';
-import { MemberActivityList } from '../../components/community/MemberActivityList';
-import { ProfileIdentity } from '../../components/profile/ProfileIdentity';
+import { MemberProfile } from '../../components/profile/MemberProfile';
 import { SignedOutProfile } from '../../components/profile/SignedOutProfile';
 import { EmptyState, IconButton, LargeTitleHeader, Screen } from '../../components/ui';
 import { useSessionStore } from '../../store/sessionStore';
@@ -25,7 +24,7 @@ export function ProfileScreen() {
         />
       );
     }
-    return <MemberActivityList header={<ProfileIdentity profile={profile} />} />;
+    return <MemberProfile profile={profile} />;
   }
 
   return (

@@ -1,13 +1,14 @@
-import type { ReactNode } from 'react';
+import type { Profile } from '../../api';
 import { useMemberActivity } from '../../hooks/community/useMemberActivity';
+import { ContributionNotice } from '../community/ContributionNotice';
+import { NoPostsState } from '../community/NoPostsState';
+import { PostList } from '../community/PostList';
 import { SectionHeader } from '../ui';
 import { ActivitySummary } from './ActivitySummary';
-import { ContributionNotice } from './ContributionNotice';
-import { NoPostsState } from './NoPostsState';
-import { PostList } from './PostList';
+import { ProfileIdentity } from './ProfileIdentity';
+import { UnsentCommentList } from './UnsentCommentList';
 
-/** The scrolling body of Profile: `header`, then the signed-in member's counts, badges and posts. */
-export function MemberActivityList({ header }: { header: ReactNode }) {
+export function MemberProfile({ profile }: { profile: Profile }) {
   const { refetch } = useMemberActivity();
   return (
     <>
@@ -16,8 +17,9 @@ export function MemberActivityList({ header }: { header: ReactNode }) {
         list="own"
         header={
           <>
-            {header}
+            <ProfileIdentity profile={profile} />
             <ActivitySummary />
+            <UnsentCommentList />
             <SectionHeader title="Your posts" />
           </>
         }
