@@ -3,6 +3,7 @@ import {
   createComment,
   createPost,
   createPostTitle,
+  dropNextResponse,
   getArticle,
   openCompose,
   POLL_FIELDS,
@@ -94,6 +95,42 @@ test(
     await expect(page.getByRole('button', { name: 'First post, Earned' })).toBeVisible();
   },
 );
+
+test(
+  'shows the first-post badge on Profile when the first post is a poll',
+  { tag: '@acceptance-10' },
+  async ({ app, page, server }) => {
+    await openComposeAsNewMember(app, server);
+    await startPoll(app, createPostTitle());
+    await page.getByLabel('Option 2').fill('Overpriced');
+
+    await app.pressButton('Post');
+
+    await app.openTab('Profile');
+    await expect(page.getByRole('button', { name: 'First post, Earned' })).toBeInViewport({
+      ratio: 1,
+    });
+  },
+);
+
+test('replaces a post whose response was lost with its edited draft', async ({
+  app,
+  page,
+  server,
+}) => {
+  const title = createPostTitle();
+  await openComposeAsNewMember(app, server);
+  await page.getByLabel('Title').fill(title);
+  await dropNextResponse(app, '**/v1/posts');
+  await app.pressButton('Post');
+  await page.getByText("Couldn't reach the server").waitFor();
+  await page.getByLabel('Title').fill(`${title} Edited`);
+  await app.pressButton('Post');
+
+  await app.pressButton('Replace it');
+
+  await expect(getArticle(app, title)).toHaveText([/Edited/]);
+});
 
 test('keeps a draft across a restart', async ({ app, page, server }) => {
   await openComposeAsNewMember(app, server);

@@ -2,6 +2,7 @@ import type { AppDriver } from './support/AppDriver';
 import {
   createComment,
   createPost,
+  dropNextResponse,
   POLL_FIELDS,
   sendComment,
   waitUntilLive,
@@ -58,9 +59,7 @@ test('stores one comment when its response is lost and it is retried', async ({
   await page.routeWebSocket('**/v1/realtime', socket => socket.close());
   await openSignedIn(app, member, `/posts/${post.id}`);
   await page.getByText('No comments yet').waitFor();
-  await page.route('**/v1/comments', route => route.fetch().then(() => route.abort()), {
-    times: 1,
-  });
+  await dropNextResponse(app, '**/v1/comments');
   await sendComment(app, 'What a signing.');
 
   await app.pressButton('Retry');

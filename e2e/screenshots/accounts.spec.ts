@@ -74,11 +74,17 @@ test('a profile with activity', async ({ app, page, server }) => {
   await app.openTab('Profile');
   await expect(page.getByText('Comments', { exact: true })).toBeVisible();
   await app.captureScreenshot('profile-member');
+  await app.pressButton('See all badges');
+  await app.captureScreenshot('badges');
+  await app.pressButton('Back');
   await app.pressButton('Edit profile');
   await app.captureScreenshot('profile-edit');
   await app.setOffline(true);
   await expect(page.getByRole('button', { name: 'Save' })).toBeDisabled();
   await app.captureScreenshot('profile-edit-offline');
+  await getField(app, 'Display name').fill('clock_end_nia');
+  await app.pressButton('Back');
+  await app.captureScreenshot('profile-edit-discard');
 });
 
 test("a moderator's profile and an expired session", async ({ app, page, server }) => {

@@ -10,9 +10,8 @@ import {
   waitUntilLive,
 } from '../support/community';
 import { expect, test } from '../support/fixtures';
-import { createMember, createSession, openSignedIn } from '../support/members';
+import { createMember, openSignedIn } from '../support/members';
 
-const SAMPLE_MEMBER_EMAIL = 'nia@example.com';
 const SAMPLE_POLL_TITLE = 'Is £58m a fair price for Varela?';
 const POST_LIST_PATTERN = '**/v1/posts?*';
 
@@ -85,15 +84,6 @@ test('Tags and comments on a story', async ({ app, page, server }) => {
   await app.captureScreenshot('tags-options');
 });
 
-test('Profile activity and Badges', async ({ app, page, server }) => {
-  await openSignedIn(app, await createSession(server, SAMPLE_MEMBER_EMAIL));
-  await app.openTab('Profile');
-  await page.getByRole('button', { name: 'See all badges' }).waitFor();
-  await app.captureScreenshot('badges-on-profile');
-  await app.pressButton('See all badges');
-  await app.captureScreenshot('badges');
-});
-
 test('Moderation', async ({ app, page, server }) => {
   await openSignedIn(app, await createModeratorSession(server));
   await openModeration(app);
@@ -120,39 +110,41 @@ test('Blocked members', async ({ app, page, server }) => {
   await app.captureScreenshot('blocked-members');
 });
 
-test('Compose', async ({ app, page, server }) => {
+test('The longest name, question and options', async ({ app, page, server }) => {
   const member = await createMember(server);
-  await openSignedIn(app, member);
+  const displayName = member.profile.displayName!.padStart(30, 'Wolverhampton_');
+  await server.sendRequest('PATCH', '/v1/me', { data: { displayName }, token: member.token });
+  const poll = await createPost(server, member, {
+    type: 'poll',
+    title:
+      'With one day of the window left and five clubs still in the race, who needs a new centre forward the most, and who can really afford one?',
+    options: ['Borussia Mönchengladbach, if they sell their captain first', 'Nobody'],
+    topicIds: ['arsenal', 'chelsea', 'barcelona', 'real-madrid', 'manchester-united'],
+  });
+  await createComment(server, member, { targetId: poll.id, text: 'GO'.padEnd(80, 'O') });
+  await openSignedIn(app, member, `/posts/${poll.id}`);
+  await page.getByRole('radio', { name: 'Borussia' }).click();
+  await app.captureScreenshot('post-long');
+  await app.pressButton('Back');
   await app.openTab('Profile');
-  await page.getByText('No posts yet').waitFor();
-  await app.captureScreenshot('badges-new-member');
-  await app.pressButton('Write a post');
-  await app.captureScreenshot('compose-story');
+  await page.getByRole('heading', { name: 'Badges' }).waitFor();
+  await app.captureScreenshot('profile-long-name');
+  await server.sendRequest('DELETE', `/v1/posts/${poll.id}`, { token: member.token });
+});
 
-  await app.openTab('Poll');
-  await page.getByLabel('Question').fill('Who should Arsenal sign up front?');
-  await page.getByLabel('Option 1').fill('Emil Sørby');
-  await app.pressButton('Add topic');
-  await page.getByRole('button', { name: 'Add Arsenal', exact: true }).waitFor();
-  await app.captureScreenshot('compose-topics');
-  await app.pressButton('Add Arsenal');
-  await app.pressButton('Post');
-  await app.captureScreenshot('compose-poll-error');
-
-  await page.getByLabel('Option 2').fill('Nobody, trust the academy and wait for the summer');
-  await app.pressButton('Add option');
-  const json = {
-    code: 'rate_limited',
-    message: 'You can publish 10 posts a day. Try again in 3 hours.',
-  };
-  await page.route('**/v1/posts', route => route.fulfill({ status: 429, json }), { times: 1 });
-  await app.pressButton('Post');
-  await page.getByText(json.message).waitFor();
-  await app.captureScreenshot('compose-rate-limited');
-
-  await app.pressButton('Post');
-  await page.getByText('Badge earned').waitFor();
-  await app.captureScreenshot('badges-celebration');
+test('A comment on a post that is removed', async ({ app, page, server }) => {
+  const author = await createMember(server);
+  const post = await createPost(server, author);
+  await openSignedIn(app, await createMember(server), `/posts/${post.id}`);
+  await waitUntilLive(app);
+  await page.getByLabel('Add a comment').fill('He has two years left, so why would they sell now?');
+  await server.sendRequest('DELETE', `/v1/posts/${post.id}`, { token: author.token });
+  await page.getByText('Comment not sent').waitFor();
+  await app.captureScreenshot('post-unavailable-unsent');
+  await app.pressButton('Go back');
+  await app.openTab('Profile');
+  await page.getByRole('heading', { name: 'Badges' }).waitFor();
+  await app.captureScreenshot('profile-unsent');
 });
 
 test('Hidden, suspended and deleted', async ({ app, page, secondApp, server }) => {

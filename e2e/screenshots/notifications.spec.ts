@@ -1,7 +1,11 @@
-import { getPushSwitch, openSettings } from '../support/device';
+import { getPushSwitch } from '../support/device';
 import { test } from '../support/fixtures';
+import { openSettings } from '../support/reader';
 
-test.beforeEach(({ app }) => openSettings(app));
+test.beforeEach(async ({ app }) => {
+  await app.open();
+  await openSettings(app);
+});
 
 test('enabled, with a notification', async ({ app, page }) => {
   await getPushSwitch(page).click();

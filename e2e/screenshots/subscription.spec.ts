@@ -1,7 +1,8 @@
 import type { AppDriver } from '../support/AppDriver';
-import { openSettings, SUBSCRIBE_LABEL } from '../support/device';
+import { SUBSCRIBE_LABEL } from '../support/device';
 import { test } from '../support/fixtures';
 import { createMember, openSignedIn } from '../support/members';
+import { openSettings } from '../support/reader';
 
 async function captureState(app: AppDriver, name: string, visibleText: string) {
   await app.page.getByText(visibleText).last().waitFor();
@@ -9,6 +10,7 @@ async function captureState(app: AppDriver, name: string, visibleText: string) {
 }
 
 test('loading', async ({ app, page }) => {
+  await app.open();
   await openSettings(app);
   await page.evaluate(() => {
     fakeDevice.billing.listPlans = () => new Promise(() => {});
@@ -18,6 +20,7 @@ test('loading', async ({ app, page }) => {
 });
 
 test('unavailable', async ({ app, page }) => {
+  await app.open();
   await openSettings(app);
   await page.evaluate(() => (fakeDevice.billing.isAvailable = false));
   await app.pressButton(/Subscription/);

@@ -39,6 +39,11 @@ export async function applyModerationAction(server: DevServer, data: ModerationA
   await server.sendRequest('POST', '/v1/moderation/actions', { data, token });
 }
 
+/** Lets the next request that matches `urlPattern` reach the server, and fails it in the app. */
+export async function dropNextResponse(app: AppDriver, urlPattern: string): Promise<void> {
+  await app.page.route(urlPattern, route => route.fetch().then(() => route.abort()), { times: 1 });
+}
+
 /** Returns the post or moderation item that contains `text`. */
 export function getArticle(app: AppDriver, text: string): Locator {
   return app.page.getByRole('article').filter({ hasText: text });
