@@ -65,7 +65,7 @@ export function CodeForm({ codeRequest, link }: CodeFormProps) {
 
   return (
     <>
-      <AuthHeading icon={MailOpen} title="Check your e-mail">
+      <AuthHeading icon={MailOpen} title={'Check your e\u2011mail'}>
         Tap the link or enter the code we sent to <AppText color="textStrong">{email}</AppText>
       </AuthHeading>
       <CodeInput code={code} isInvalid={isCodeRejected} onChange={enterCode} />

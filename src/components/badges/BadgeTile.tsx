@@ -41,5 +41,5 @@ const styles = StyleSheet.create({
     borderRadius: radii.panel,
     backgroundColor: colors.surface,
   },
-  name: { marginTop: spacing.sm },
+  name: { marginTop: spacing.gap },
 });

@@ -1,4 +1,3 @@
-import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Member } from '../../api';
 import { spacing } from '../../styles';
@@ -8,21 +7,23 @@ import { MemberAvatar } from './MemberAvatar';
 interface AuthorRowProps {
   author: Member | undefined;
   createdAt: string;
-  /** Aligned with the trailing edge. */
-  children: ReactNode;
 }
 
-export function AuthorRow({ author, createdAt, children }: AuthorRowProps) {
+export function AuthorRow({ author, createdAt }: AuthorRowProps) {
   return (
     <View style={styles.row}>
       <MemberAvatar member={author} />
       <Byline author={author} createdAt={createdAt} />
-      <View style={[styles.row, styles.trailing]}>{children}</View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  trailing: { marginLeft: 'auto' },
+  row: {
+    maxWidth: '100%',
+    flexShrink: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+  },
 });

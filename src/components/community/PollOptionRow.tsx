@@ -41,7 +41,11 @@ export function PollOptionRow({
         <AppText weight={isVoted ? 'semiBold' : 'medium'} style={styles.text}>
           {text}
         </AppText>
-        {isVoted && <Icon icon={CircleCheck} size={16} color="brand" />}
+        {isVoted && (
+          <View>
+            <Icon icon={CircleCheck} size={16} color="brand" />
+          </View>
+        )}
         {hasResult && (
           <AppText variant="bodySmall" weight="semiBold" style={styles.percentage}>
             {`${percentage}%`}
@@ -73,6 +77,6 @@ const styles = StyleSheet.create({
     borderColor: colors.borderStrong,
     borderRadius: radii.pill,
   },
-  text: { flexShrink: 1 },
+  text: { flexShrink: 1, minWidth: 0 },
   percentage: { marginLeft: 'auto', fontVariant: ['tabular-nums'] },
 });

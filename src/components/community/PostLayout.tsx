@@ -30,7 +30,8 @@ export function PostLayout({ post, onOpenActions, children, footerAction }: Post
 
   return (
     <View role="article" style={styles.post}>
-      <AuthorRow author={post.author} createdAt={post.createdAt}>
+      <View style={styles.header}>
+        <AuthorRow author={post.author} createdAt={post.createdAt} />
         <IconButton
           icon={Ellipsis}
           accessibilityLabel="Post options"
@@ -39,7 +40,7 @@ export function PostLayout({ post, onOpenActions, children, footerAction }: Post
           onPress={() => onOpenActions(post)}
           style={styles.optionsButton}
         />
-      </AuthorRow>
+      </View>
       {post.status === 'hidden' && <HiddenLabel />}
       {children}
       {post.link ? <PostLink url={post.link} title={post.title} /> : null}
@@ -69,6 +70,7 @@ export function PostLayout({ post, onOpenActions, children, footerAction }: Post
 
 const styles = StyleSheet.create({
   post: { gap: spacing.gap, paddingHorizontal: spacing.gutter, paddingVertical: spacing.row },
+  header: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
   optionsButton: {
     marginVertical: (AVATAR_SIZE - sizes.touchTarget) / 2,
     marginRight: -spacing.md,

@@ -20,9 +20,10 @@ export const ModerationCard = memo(function ModerationCardContent({
   return (
     <>
       <View role="article" style={styles.card}>
-        <AuthorRow author={item.author} createdAt={item.createdAt}>
+        <View style={styles.header}>
+          <AuthorRow author={item.author} createdAt={item.createdAt} />
           <ItemStatus item={item} />
-        </AuthorRow>
+        </View>
         <View style={styles.content}>
           {targetType === 'member' && (
             <AppText color="textMuted">
@@ -88,6 +89,14 @@ function TargetLink({ label, target }: { label: string; target: CommentTarget })
 
 const styles = StyleSheet.create({
   card: { gap: spacing.gap, paddingHorizontal: spacing.gutter, paddingVertical: spacing.row },
+  // The status wraps to a line of its own rather than truncate the author's name.
+  header: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.sm,
+  },
   content: { gap: spacing.xs },
   link: {
     minHeight: sizes.chipLarge,

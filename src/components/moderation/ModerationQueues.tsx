@@ -3,6 +3,7 @@ import { useCallback, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import type { Member, ModerationItem, ModerationQueue } from '../../api';
 import { useCreateModerationAction, useModerationQueue } from '../../hooks/community/useModeration';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { spacing } from '../../styles';
 import { PagedList } from '../community/PagedList';
 import { ConfirmationSheet, EmptyState, OfflineBanner, SegmentedControl } from '../ui';
@@ -19,6 +20,8 @@ export function ModerationQueues() {
   const [memberToSuspend, setMemberToSuspend] = useState<Member>();
   const query = useModerationQueue(queue);
   const reportedCount = useModerationQueue('reported').data?.reportedCount;
+  const hasLargeText = useHasLargeText();
+  const reportedLabel = reportedCount && !hasLargeText ? `Reported (${reportedCount})` : 'Reported';
   const { mutate: createModerationAction } = useCreateModerationAction();
 
   const renderItem = useCallback(
@@ -32,7 +35,7 @@ export function ModerationQueues() {
     <>
       <SegmentedControl
         segments={[
-          { value: 'reported', label: reportedCount ? `Reported (${reportedCount})` : 'Reported' },
+          { value: 'reported', label: reportedLabel },
           { value: 'recent', label: 'Recent' },
           { value: 'hidden', label: 'Hidden' },
         ]}

@@ -11,7 +11,7 @@ import { colors } from '../../styles';
 import { ConfirmationSheet, Panel, PanelRow } from '../ui';
 
 const DELETION_MESSAGE =
-  'Your profile, follows, blocks, votes and saved items are removed for good. Your posts and comments stay, shown as "deleted user".';
+  'Your profile, follows, blocks, votes and saved items are removed for good. Your posts and comments stay, shown as “deleted user”.';
 const SUBSCRIPTION_MESSAGE =
   "This doesn't cancel your subscription. Cancel it in your store account.";
 

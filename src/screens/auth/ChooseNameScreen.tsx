@@ -27,7 +27,7 @@ export function ChooseNameScreen() {
       footer={<Button label="Accept rules and join" isLoading={isPending} onPress={submitForm} />}
     >
       <AuthHeading icon={AtSign} title="Choose your name">
-        Other fans see this name, and never your e-mail address.
+        This is the name other fans will see. Your e-mail address stays private.
       </AuthHeading>
       <FormTextField
         {...DISPLAY_NAME_FIELD_PROPS}
