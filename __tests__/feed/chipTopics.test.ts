@@ -18,4 +18,13 @@ describe('selectChipTopics', () => {
   ])('selects %s', (_name, windowDimensions, expected) => {
     expect(selectChipTopics(cluster, windowDimensions)).toEqual(expected);
   });
+
+  it('fits a club by its shortName', () => {
+    const topics = [
+      realMadrid,
+      { ...sporting, name: 'Sporting Clube de Portugal', shortName: 'Sporting' },
+    ];
+
+    expect(selectChipTopics({ ...cluster, topics }, { width: 390, fontScale: 1 })).toEqual(topics);
+  });
 });

@@ -1,9 +1,10 @@
 import type { Cluster, Topic } from '../api';
 import { spacing } from '../styles';
 import { STAGE_LABELS } from './stages';
+import { getShortName } from './topics';
 
 // Estimated widths in points. Measuring instead would render every recycled row twice.
-const CHARACTER_WIDTH = 6.3;
+const CHARACTER_WIDTH = 6.6;
 const STAGE_CHIP_PADDING = 29;
 const TOPIC_CHIP_PADDING = 44;
 const COMMENT_ICON_WIDTH = 28;
@@ -22,7 +23,7 @@ export function selectChipTopics(
 
   const itemWidths = [
     stage ? STAGE_CHIP_PADDING + estimateTextWidth(STAGE_LABELS[stage]) : 0,
-    ...chipTopics.map(topic => TOPIC_CHIP_PADDING + estimateTextWidth(topic.name)),
+    ...chipTopics.map(topic => TOPIC_CHIP_PADDING + estimateTextWidth(getShortName(topic))),
     commentCount > 0 ? COMMENT_ICON_WIDTH + estimateTextWidth(String(commentCount)) : 0,
   ];
   const rowWidth = itemWidths.reduce((sum, itemWidth) => sum + itemWidth, 2 * spacing.gutter);

@@ -9,16 +9,19 @@ function formatAmount(amount: number, currency: string): string {
 }
 
 /**
- * Returns "£58m", or "£55m–£58m" when sources differ. Currencies are not converted: each has its
- * own range, as in "£58m / €68m".
+ * Returns one range per currency, the most reported first: "£58m", or "£55m–£58m" when sources
+ * differ. Currencies are not converted.
  */
-export function formatFeeRange(fees: ReportedFee[]): string {
-  const currencies = [...new Set(fees.map(fee => fee.currency))];
-  const ranges = currencies.map(currency => {
-    const amounts = fees.filter(fee => fee.currency === currency).map(fee => fee.amount);
-    const minimum = formatAmount(Math.min(...amounts), currency);
-    const maximum = formatAmount(Math.max(...amounts), currency);
-    return minimum === maximum ? minimum : `${minimum}–${maximum}`;
-  });
-  return ranges.join(' / ');
+export function formatFeeRanges(fees: ReportedFee[]): string[] {
+  return [...new Set(fees.map(fee => fee.currency))]
+    .map(currency => ({
+      currency,
+      amounts: fees.filter(fee => fee.currency === currency).map(fee => fee.amount),
+    }))
+    .sort((first, second) => second.amounts.length - first.amounts.length)
+    .map(({ currency, amounts }) => {
+      const minimum = formatAmount(Math.min(...amounts), currency);
+      const maximum = formatAmount(Math.max(...amounts), currency);
+      return minimum === maximum ? minimum : `${minimum}–${maximum}`;
+    });
 }

@@ -23,6 +23,11 @@ export function describeTopic(topic: Topic): string {
   return details.filter(Boolean).join(' · ') || TOPIC_KIND_LABELS[topic.kind];
 }
 
+/** Returns the name for a chip or tile: "Man Utd" for Manchester United. */
+export function getShortName(topic: Topic): string {
+  return topic.shortName ?? topic.name;
+}
+
 /** Returns the part of `fullName` that is printed on a shirt: "van Dijk", "Vinícius Júnior". */
 export function getSurname(fullName: string): string {
   const words = fullName.trim().split(/\s+/);

@@ -10,6 +10,8 @@ import { DealFacts } from './DealFacts';
 import { SourceList } from './SourceList';
 import { StageBar } from './StageBar';
 
+const MAX_SHORT_HEADLINE_LENGTH = 90;
+
 /** Everything on Story Detail above the tags and comments. */
 export const ClusterOverview = memo(function ClusterOverviewContent({
   visibleCluster,
@@ -26,7 +28,7 @@ export const ClusterOverview = memo(function ClusterOverviewContent({
           accessibilityRole="header"
           variant="headlineLarge"
           color="textStrong"
-          style={styles.headline}
+          style={leadArticle.title.length <= MAX_SHORT_HEADLINE_LENGTH && styles.shortHeadline}
         >
           {leadArticle.title}
         </AppText>
@@ -41,5 +43,5 @@ export const ClusterOverview = memo(function ClusterOverviewContent({
 
 const styles = StyleSheet.create({
   summary: { gap: spacing.md, paddingHorizontal: spacing.gutter, paddingVertical: spacing.sm },
-  headline: { fontSize: 23, lineHeight: 28, letterSpacing: -0.5 },
+  shortHeadline: { fontSize: 23, lineHeight: 28, letterSpacing: -0.5 },
 });

@@ -2,7 +2,7 @@ import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right';
 import { StyleSheet, View } from 'react-native';
 import { colors, radii, spacing } from '../../styles';
 import type { VisibleCluster } from '../../utils/blocks';
-import { formatFeeRange } from '../../utils/fees';
+import { formatFeeRanges } from '../../utils/fees';
 import { STAGE_LABELS } from '../../utils/stages';
 import { AppText, Icon } from '../ui';
 import { ArticleLink } from './ArticleLink';
@@ -14,6 +14,7 @@ export function DealFacts({ visibleCluster }: { visibleCluster: VisibleCluster }
   if (fees.length === 0 && !hasStageArticle) {
     return null;
   }
+  const [mainFeeRange, ...otherFeeRanges] = formatFeeRanges(fees);
   return (
     <View style={styles.panel}>
       {fees.length > 0 && (
@@ -21,9 +22,16 @@ export function DealFacts({ visibleCluster }: { visibleCluster: VisibleCluster }
           <AppText variant="caption" color="textMuted">
             Reported fee
           </AppText>
-          <AppText variant="section" color="textStrong" align="right" style={styles.fee}>
-            {formatFeeRange(fees)}
-          </AppText>
+          <View style={styles.fee}>
+            <AppText variant="section" color="textStrong" align="right">
+              {mainFeeRange}
+            </AppText>
+            {otherFeeRanges.map(range => (
+              <AppText key={range} variant="caption" color="textMuted" align="right">
+                or {range}
+              </AppText>
+            ))}
+          </View>
         </View>
       )}
       {cluster.stage && stageArticle && (

@@ -13,7 +13,7 @@ export function PlaceholderAdCard() {
           Ad
         </AppText>
       </View>
-      <AppText variant="bodySmall" color="textBody" style={styles.message}>
+      <AppText variant="caption" color="textBody" style={styles.message}>
         Ads keep Swoop free
       </AppText>
       <TextButton
@@ -39,8 +39,8 @@ const styles = StyleSheet.create({
     backgroundColor: colors.surface,
   },
   badge: {
-    paddingHorizontal: spacing.sm,
-    paddingVertical: spacing.xs,
+    paddingHorizontal: 6,
+    paddingVertical: 2,
     borderRadius: 6,
     backgroundColor: colors.controlActive,
   },

@@ -3,6 +3,7 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Topic } from '../../api';
 import { colors, MAX_COMPACT_FONT_SCALE, radii, spacing } from '../../styles';
+import { getShortName } from '../../utils/topics';
 import { ClubShield } from '../artwork';
 import { AppText, Icon, Skeleton, SkeletonBlock, Touchable } from '../ui';
 
@@ -34,7 +35,7 @@ export const ClubTile = memo(({ club, isSelected, onToggle }: ClubTileProps) => 
         maxFontSizeMultiplier={MAX_COMPACT_FONT_SCALE}
         style={styles.nameText}
       >
-        {club.name}
+        {getShortName(club)}
       </AppText>
     </View>
     {isSelected && (

@@ -1,4 +1,5 @@
 import type { Topic } from '../../api';
+import { getShortName } from '../../utils/topics';
 import { ClubShield } from '../artwork';
 import { Chip, type ChipProps } from '../ui';
 
@@ -9,7 +10,7 @@ interface TopicChipProps extends Omit<ChipProps, 'label' | 'leading' | 'icon'> {
 export function TopicChip({ topic, ...chipProps }: TopicChipProps) {
   return (
     <Chip
-      label={topic.name}
+      label={getShortName(topic)}
       leading={topic.kind === 'club' && <ClubShield topic={topic} size={14} />}
       {...chipProps}
     />

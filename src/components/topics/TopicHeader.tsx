@@ -12,6 +12,8 @@ import { AppText, Button, Skeleton, SkeletonBlock } from '../ui';
 import { TopicAvatar } from './TopicAvatar';
 
 const AVATAR_SIZE = 76;
+/** A longer name can have a word that overflows a 320-point screen at the title size. */
+const MAX_TITLE_LENGTH = 20;
 
 interface TopicHeaderProps {
   topic: Topic;
@@ -32,7 +34,7 @@ export function TopicHeader({ topic, state }: TopicHeaderProps) {
         <View style={styles.labels}>
           <AppText
             accessibilityRole="header"
-            variant="title"
+            variant={topic.name.length > MAX_TITLE_LENGTH ? 'headlineLarge' : 'title'}
             color="textStrong"
             numberOfLines={2}
             adjustsFontSizeToFit
