@@ -1,8 +1,11 @@
+import type { FlashListRef } from '@shopify/flash-list';
+import { memo, useEffect, useRef } from 'react';
 import { StyleSheet } from 'react-native';
 import { describeError } from '../../api';
 import { useClusterList } from '../../hooks/useClusterList';
 import { useTopicList } from '../../hooks/useTopicList';
 import { spacing } from '../../styles';
+import type { ClusterRow } from '../../utils/clusterRows';
 import { ClusterList } from '../feed/ClusterList';
 import { TopicListPlaceholder } from '../topics/TopicListPlaceholder';
 import { TopicRow, TopicRowsSkeleton } from '../topics/TopicRow';
@@ -11,7 +14,8 @@ import { AppText, ErrorState, SectionHeader } from '../ui';
 /** Keeps the first story above the keyboard. */
 const MAX_TOPIC_COUNT = 3;
 
-export function SearchResults({ searchText }: { searchText: string }) {
+export const SearchResults = memo(({ searchText }: { searchText: string }) => {
+  const listRef = useRef<FlashListRef<ClusterRow>>(null);
   const topicsQuery = useTopicList({ q: searchText });
   const clustersQuery = useClusterList({ q: searchText });
   const topics = topicsQuery.data?.slice(0, MAX_TOPIC_COUNT) ?? [];
@@ -19,13 +23,18 @@ export function SearchResults({ searchText }: { searchText: string }) {
   const hasClusters = Boolean(clustersQuery.data?.length);
   const refetchResults = () => Promise.all([topicsQuery.refetch(), clustersQuery.refetch()]);
 
+  // The list stays mounted across searches, so that it recycles its rows.
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [searchText]);
+
   if (clustersQuery.isLoadingError) {
     const { message } = describeError(clustersQuery.error);
     return <ErrorState title="Couldn't search" message={message} onRetry={refetchResults} />;
   }
   return (
     <ClusterList
-      key={searchText}
+      ref={listRef}
       query={{ ...clustersQuery, refetch: refetchResults }}
       header={
         <>
@@ -51,7 +60,7 @@ export function SearchResults({ searchText }: { searchText: string }) {
       }
     />
   );
-}
+});
 
 const styles = StyleSheet.create({
   noClusters: { paddingHorizontal: spacing.gutter },
