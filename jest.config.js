@@ -13,7 +13,10 @@ module.exports = {
     '@shopify/flash-list/jestSetup',
     '<rootDir>/__tests__/support/mockNativeModules.js',
   ],
-  setupFilesAfterEnv: ['<rootDir>/__tests__/support/resetState.js'],
+  setupFilesAfterEnv: [
+    '<rootDir>/__tests__/support/actEnvironment.js',
+    '<rootDir>/__tests__/support/resetState.js',
+  ],
   transform: { '\\.mjs$': 'babel-jest' },
   transformIgnorePatterns: [
     'node_modules/(?!(@?react-native[^/]*|@notifee|@react-navigation|@shopify/flash-list|lucide-react-native)/)',

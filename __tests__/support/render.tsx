@@ -19,11 +19,6 @@ import { createTestServices } from './testServices';
 
 configure({ asyncUtilTimeout: 10_000 });
 
-// FlashList, React Navigation and TanStack Query update on their own timers, outside any act() scope.
-beforeEach(() => {
-  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
-});
-
 // Cache expiry timers must not keep the Jest process alive.
 timeoutManager.setTimeoutProvider({
   setTimeout: (callback, delayMs) => setTimeout(callback, delayMs).unref(),
