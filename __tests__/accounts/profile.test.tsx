@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, userEvent } from '@testing-library/react-native';
 import { createInMemoryApi } from '../../dev/inMemoryApi';
 import { HttpError } from '../../dev/inMemoryApi/router';
 import type { Profile } from '../../src/api';
@@ -35,6 +35,20 @@ it('shows the month of joining', async () => {
   await renderSignedInProfile({ createdAt: '2027-01-15T12:00:00Z' });
 
   expect(await screen.findByText('Member since January 2027')).toBeOnTheScreen();
+});
+
+it('reloads the badges with the posts on Try again', async () => {
+  const api = createInMemoryApi();
+  signIn(api);
+  api.isReachable = false;
+  await renderScreen(<ProfileScreen />, { api });
+  await screen.findByText("Couldn't load posts");
+  await screen.findByText("Couldn't load your badges");
+  api.isReachable = true;
+
+  await userEvent.press(screen.getAllByRole('button', { name: 'Try again' }).at(-1)!);
+
+  expect(await screen.findByLabelText('First post, Earned')).toBeOnTheScreen();
 });
 
 it('tells a suspended member', async () => {

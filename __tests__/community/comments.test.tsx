@@ -90,6 +90,16 @@ it('sends a failed comment on Retry', async () => {
   expect(screen.getAllByText('What a signing')).toHaveLength(1);
 });
 
+it('replaces the empty state with an unsent comment', async () => {
+  const { api } = await renderThread();
+  api.isReachable = false;
+
+  await sendComment('What a signing');
+
+  await screen.findByText('Not sent');
+  expect(screen.queryByText('No comments yet')).not.toBeOnTheScreen();
+});
+
 it('retries a comment with the same id', async () => {
   const { api } = await renderThread();
   api.post('/v1/comments', createErrorHandler(503));

@@ -38,7 +38,7 @@ export function CommentThread({
   const query = useComments(target);
   const rows = useCommentRows(target, query.data?.comments);
   const scroll = useThreadScroll(rows);
-  const isLive = useLiveUpdates(target, scroll.setUnseenCommentId);
+  const isLive = useLiveUpdates(target, scroll.recordLiveComment);
   const refreshControl = useRefreshControl(() => Promise.all([query.refetch(), onRefresh?.()]));
   const [selectedComment, setSelectedComment] = useState<Comment>();
 
@@ -71,7 +71,7 @@ export function CommentThread({
             <>
               {header}
               <CommentsHeader query={query} isLive={isLive && !isClosed} />
-              {!query.data?.comments.length && <CommentsPlaceholder query={query} />}
+              {(!query.data || rows.length === 0) && <CommentsPlaceholder query={query} />}
             </>
           }
         />

@@ -33,19 +33,24 @@ export function PagedList<Item>({
 }: PagedListProps<Item>) {
   const listRef = useRef<FlashListRef<Item>>(null);
   const isOnline = useIsOnline();
-  const refreshControl = useRefreshControl(() => Promise.all([query.refetch(), onRefresh?.()]));
+  const refetch = () => Promise.all([query.refetch(), onRefresh?.()]);
+  const refreshControl = useRefreshControl(refetch);
   useScrollToTop(listRef);
 
   function renderPlaceholder() {
     if (query.isPending) {
       return <PostSkeleton rowCount={4} />;
     }
-    return query.isLoadingError ? <LoadErrorState title={errorTitle} query={query} /> : emptyState;
+    return query.isLoadingError ? (
+      <LoadErrorState title={errorTitle} query={{ error: query.error, refetch }} />
+    ) : (
+      emptyState
+    );
   }
 
   return (
     <>
-      {query.isRefetchError && isOnline && <RefreshErrorNotice onRetry={query.refetch} />}
+      {query.isRefetchError && isOnline && <RefreshErrorNotice onRetry={refetch} />}
       <FlashList
         ref={listRef}
         contentContainerStyle={styles.content}

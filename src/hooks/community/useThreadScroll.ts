@@ -9,6 +9,7 @@ const UNSEEN_DELAY_MS = 600;
 /** Scrolls to the member's own new comment, and tracks whether a live one is still off screen. */
 export function useThreadScroll(rows: CommentRow[]) {
   const listRef = useRef<FlashListRef<CommentRow>>(null);
+  const viewableIdsRef = useRef(new Set<string>());
   const [submittedCommentId, setSubmittedCommentId] = useState<string | null>(null);
   const [unseenCommentId, setUnseenCommentId] = useState<string | null>(null);
   const lastRow = rows.at(-1);
@@ -28,10 +29,20 @@ export function useThreadScroll(rows: CommentRow[]) {
   }, [submittedCommentId, scrollToEnd]);
 
   const markRowsSeen = useCallback(
-    ({ viewableItems }: { viewableItems: ViewToken<CommentRow>[] }) =>
-      setUnseenCommentId(id => (viewableItems.some(({ key }) => key === id) ? null : id)),
+    ({ viewableItems }: { viewableItems: ViewToken<CommentRow>[] }) => {
+      const viewableIds = new Set(viewableItems.map(({ key }) => key));
+      viewableIdsRef.current = viewableIds;
+      setUnseenCommentId(id => (id && viewableIds.has(id) ? null : id));
+    },
     [],
   );
+
+  // A retried comment is already viewable as an unsent row, so the list reports no change for it.
+  const recordLiveComment = useCallback((commentId: string) => {
+    if (!viewableIdsRef.current.has(commentId)) {
+      setUnseenCommentId(commentId);
+    }
+  }, []);
 
   /** A failed comment grows by its error and buttons, which would end up below the viewport. */
   function revealFailedComment() {
@@ -50,6 +61,6 @@ export function useThreadScroll(rows: CommentRow[]) {
     hasUnseenComment,
     scrollToEnd,
     setSubmittedCommentId,
-    setUnseenCommentId,
+    recordLiveComment,
   };
 }
