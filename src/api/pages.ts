@@ -15,4 +15,3 @@ export function flattenPages<Item extends { id: string }>(data: InfiniteData<Pag
   const items = data.pages.flatMap(page => page.items);
   return [...new Map(items.map(item => [item.id, item])).values()];
 }
-
