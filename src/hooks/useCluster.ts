@@ -3,6 +3,7 @@ import { useMemo } from 'react';
 import { getCluster, type Cluster } from '../api';
 import { clusterKeys, getListedClusters, updateListedCluster } from '../api/clusterCache';
 import { selectSavedCluster, useSavedItemsStore } from '../store/savedItemsStore';
+import { sortNewestFirst } from '../utils/feed';
 
 export function buildClusterOptions(clusterId: string) {
   return queryOptions({
@@ -19,9 +20,7 @@ export function buildClusterOptions(clusterId: string) {
 
 /** Of copies with equal `lastUpdated`, the first wins. */
 function findNewestCopy(copies: Array<Cluster | undefined>): Cluster | undefined {
-  return copies
-    .filter(copy => copy !== undefined)
-    .sort((first, second) => Date.parse(second.lastUpdated) - Date.parse(first.lastUpdated))[0];
+  return sortNewestFirst(copies.filter(copy => copy !== undefined))[0];
 }
 
 /** `cluster` is the newest copy from the server, the cached lists or Read Later. */

@@ -6,20 +6,16 @@ import {
   useQuery,
   useQueryClient,
 } from '@tanstack/react-query';
-import { useEffect, useEffectEvent, useMemo, useRef, useState, type RefObject } from 'react';
+import { useCallback, useEffect, useEffectEvent, useRef, useState, type RefObject } from 'react';
 import type { ClusterPage } from '../api';
-import {
-  clusterKeys,
-  getListedClusters,
-  type ClusterPages,
-  type FeedSegment,
-} from '../api/clusterCache';
+import { clusterKeys, type ClusterPages, type FeedSegment } from '../api/clusterCache';
 import { filterByTopics, hasNewClusters } from '../utils/feed';
 import { fetchFeedPage, OFFLINE_PAGE_COUNT } from '../utils/feedPages';
 import { loadNextPage } from '../utils/paging';
-import { buildClusterListOptions, type ClusterListQuery } from './useClusterList';
+import { buildClusterListOptions } from './useClusterList';
 import { useContentFilters } from './useContentFilters';
 import { useIsOnline } from './useIsOnline';
+import { useTopFeedFallback } from './useTopFeedFallback';
 
 export const FEED_POLL_INTERVAL_MS = 60_000;
 
@@ -121,22 +117,13 @@ export function useFeed({ segment, topicIds, isActive, isScrolledRef }: FeedOpti
   }, [isActive, isOnline, pageCount, list]);
 
   // My Feed has no stored copy right after the follows change, but Top's clusters can stand in.
-  const needsFallback = segment === 'following' && list.isLoadingError;
-  const fallbackClusters = useMemo(
-    () =>
-      needsFallback
-        ? filterByTopics(getListedClusters(queryClient, clusterKeys.feed('top')), topicIds)
-        : [],
-    [needsFallback, queryClient, topicIds],
+  const query = useTopFeedFallback(
+    { ...list, isRefetchError: latestPage.isError, refetch: refreshFeed },
+    useCallback(
+      clusters => (segment === 'following' ? filterByTopics(clusters, topicIds) : []),
+      [segment, topicIds],
+    ),
   );
-  const hasFallback = fallbackClusters.length > 0;
-
-  const query: ClusterListQuery = {
-    ...list,
-    data: hasFallback ? fallbackClusters : list.data,
-    isRefetchError: latestPage.isError || (hasFallback && isOnline),
-    refetch: refreshFeed,
-  };
   return {
     query,
     isAutoRefreshing,

@@ -24,3 +24,9 @@ export function filterByTopics(clusters: Cluster[], topicIds?: string[]): Cluste
     ? clusters.filter(({ topics }) => topics.some(topic => topicIds.includes(topic.id)))
     : clusters;
 }
+
+export function sortNewestFirst(clusters: Cluster[]): Cluster[] {
+  return [...clusters].sort(
+    (first, second) => Date.parse(second.lastUpdated) - Date.parse(first.lastUpdated),
+  );
+}

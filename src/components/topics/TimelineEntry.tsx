@@ -19,7 +19,7 @@ interface TimelineEntryProps {
 export const TimelineEntry = memo(({ visibleCluster, isLast }: TimelineEntryProps) => {
   const { cluster, leadArticle } = visibleCluster;
   const { stage } = cluster;
-  const day = formatRelativeDay(cluster.firstSeen);
+  const day = formatRelativeDay(cluster.lastUpdated);
   const sources = [leadArticle.source.name, formatOtherSources(visibleCluster)]
     .filter(Boolean)
     .join(' ');

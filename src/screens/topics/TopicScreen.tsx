@@ -1,6 +1,6 @@
 import Ban from 'lucide-react-native/icons/ban';
 import Newspaper from 'lucide-react-native/icons/newspaper';
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { describeError } from '../../api';
 import { RadialGlow } from '../../components/artwork';
@@ -18,10 +18,12 @@ import {
   SectionHeader,
 } from '../../components/ui';
 import { useClusterList } from '../../hooks/useClusterList';
+import { useTopFeedFallback } from '../../hooks/useTopFeedFallback';
 import { useTopic } from '../../hooks/useTopic';
 import type { RootScreenProps } from '../../navigation/types';
 import { selectTopicState, usePreferencesStore } from '../../store/preferencesStore';
 import type { VisibleCluster } from '../../utils/blocks';
+import { filterByTopics, sortNewestFirst } from '../../utils/feed';
 
 /** The scroll offset at which the topic's name has left the screen. */
 const HEADER_TITLE_OFFSET = 60;
@@ -33,7 +35,10 @@ function renderTimelineEntry(visibleCluster: VisibleCluster, { isLast }: { isLas
 export function TopicScreen({ route }: RootScreenProps<'Topic'>) {
   const { topicId } = route.params;
   const { data: topic, error, refetch } = useTopic(topicId);
-  const clustersQuery = useClusterList({ topicId });
+  const clustersQuery = useTopFeedFallback(
+    useClusterList({ topicId }),
+    useCallback(clusters => sortNewestFirst(filterByTopics(clusters, [topicId])), [topicId]),
+  );
   const state = usePreferencesStore(preferences => selectTopicState(preferences, topicId));
   const [isScrolled, setIsScrolled] = useState(false);
 
