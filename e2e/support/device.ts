@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 import type { AppDriver } from './AppDriver';
+import { openSettings } from './reader';
 
 const POLL_INTERVAL_MS = 60_000;
 
@@ -15,16 +16,11 @@ function waitForPoll(page: Page) {
   );
 }
 
-export async function openSettings(app: AppDriver): Promise<void> {
-  await app.open();
-  await app.openTab('Profile');
-  await app.pressButton('Settings');
-}
-
 /** Opens the app and turns push on in Settings. Resolves once the device is registered. */
 export async function openWithPushEnabled(app: AppDriver): Promise<void> {
   const { page } = app;
   await page.clock.install();
+  await app.open();
   await openSettings(app);
   await Promise.all([waitForPoll(page), getPushSwitch(page).click()]);
 }
