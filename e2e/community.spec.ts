@@ -1,6 +1,7 @@
 import type { AppDriver } from './support/AppDriver';
 import {
   createComment,
+  createModeratorSession,
   createPost,
   createPostTitle,
   dropNextResponse,
@@ -172,6 +173,23 @@ test('shows "deleted user" on the post and comment of a deleted account', async 
   await app.open(`/posts/${post.id}`);
 
   await expect(page.getByText('deleted user')).toHaveCount(2);
+});
+
+test("sends a member's address to no other member", async ({ server }) => {
+  const author = await createMember(server);
+  const { token } = await createModeratorSession(server);
+  const { id } = await createPost(server, author);
+  await createComment(server, author, { targetId: id, text: 'Here we go.' });
+  const paths = [
+    '/v1/posts',
+    `/v1/posts/${id}`,
+    `/v1/comments?targetType=post&targetId=${id}`,
+    '/v1/moderation/items?queue=recent',
+  ];
+
+  const bodies = await Promise.all(paths.map(path => server.sendRequest('GET', path, { token })));
+
+  expect(JSON.stringify(bodies)).not.toContain(author.profile.email);
 });
 
 for (const [name, text] of Object.entries(UNUSUAL_TEXTS)) {

@@ -75,6 +75,16 @@ it('shows the edited name', async () => {
   expect(await screen.findByText('clock_end')).toBeOnTheScreen();
 });
 
+it.each([2, 31])('refuses a name of %i characters', async length => {
+  await renderSignedInProfile();
+  await pressButton('Edit profile');
+  await fillField('Display name', 'a'.repeat(length));
+
+  await pressButton('Save');
+
+  expect(await screen.findByRole('alert', { name: 'Use 3 to 30 characters' })).toBeOnTheScreen();
+});
+
 it('asks before discarding an edited name', async () => {
   await renderSignedInProfile();
   await pressButton('Edit profile');

@@ -133,6 +133,14 @@ it('disables Post offline', async () => {
   expect(screen.getByRole('button', { name: 'Post' })).toBeDisabled();
 });
 
+it('confirms that the draft is saved when Compose is closed', async () => {
+  await startStory();
+
+  await pressButton('Close');
+
+  expect(await screen.findByText('Draft saved')).toBeOnTheScreen();
+});
+
 it('restores the draft after Compose is closed', async () => {
   await startPoll();
   await pressButton('Close');

@@ -101,3 +101,12 @@ it('lifts a suspension', async () => {
 
   await expectAction(api, { action: 'unsuspend', ...target });
 });
+
+it('disables the actions offline', async () => {
+  const { setOnline } = await renderModeration();
+  const hideButton = await screen.findByRole('button', { name: 'Hide' });
+
+  await setOnline(false);
+
+  expect(hideButton).toBeDisabled();
+});

@@ -46,6 +46,23 @@ it('adds a tag from free text', async () => {
   expect(await screen.findByRole('button', { name: 'Panic buy. Tagged by you' })).toBeOnTheScreen();
 });
 
+it("adds the member to another member's tag", async () => {
+  await renderTags([{ topic: sampleTopics.chelsea, memberCount: 1, isOwn: false }]);
+  await pressButton('Chelsea. Tagged by 1 member');
+
+  await pressButton('Add this tag too');
+
+  expect(await screen.findByRole('button', { name: /Chelsea. Tagged by you/ })).toBeOnTheScreen();
+});
+
+it('asks a signed-out reader to sign in before tagging', async () => {
+  await renderScreen(<ClusterDiscussion cluster={cluster} header={null} />);
+
+  await pressButton('Add tag');
+
+  expect(await screen.findByText(/Sign in to tag this story/)).toBeOnTheScreen();
+});
+
 it('does not offer a topic that the member has already tagged', async () => {
   await renderTags([{ topic: sampleTopics.chelsea, memberCount: 1, isOwn: true }]);
 

@@ -8,6 +8,7 @@ import { createDeviceEnvironment, rejectReceipts, YEARLY_PRODUCT_ID } from './de
 const route = { name: 'Subscription' } as const;
 const SUBSCRIBE_LABEL = 'Subscribe for £14.99 a year';
 const ACTIVE_TITLE = "You're ad-free";
+const AD_FREE_PROFILE = { adFree: true, adFreeUntil: new Date(2099, 2, 14).toISOString() };
 
 async function renderSignedIn(profileOverrides?: Partial<Profile>) {
   const { api, services } = createDeviceEnvironment();
@@ -134,9 +135,18 @@ it('disables buying while offline', async () => {
 });
 
 it('shows the end date of an active subscription', async () => {
-  await renderSignedIn({ adFree: true, adFreeUntil: new Date(2099, 2, 14).toISOString() });
+  await renderSignedIn(AD_FREE_PROFILE);
 
   expect(await screen.findByText('14 March 2099')).toBeOnTheScreen();
+});
+
+it("reports that the store's subscription page failed to open", async () => {
+  const { services } = await renderSignedIn(AD_FREE_PROFILE);
+  jest.mocked(services.openExternalUrl).mockRejectedValue(new Error('no handler for the URL'));
+
+  await pressButton('Manage subscription');
+
+  expect(await screen.findByText("Couldn't open your browser")).toBeOnTheScreen();
 });
 
 it('offers the plans after a subscription expires', async () => {
