@@ -101,7 +101,13 @@ test(
   { tag: '@acceptance-7' },
   async ({ app, page }) => {
     await app.open();
-    await expect(page.getByTestId('cluster-photo').first()).toBeAttached();
+    const photoCard = await app.scrollTo(
+      page
+        .getByRole('button')
+        .filter({ has: page.getByTestId('cluster-photo') })
+        .first(),
+    );
+    const [headline] = (await photoCard.getAttribute('aria-label'))!.split(', ');
     await app.pressButton('Turn on collapsed mode');
     const imageUrls: string[] = [];
     page.on(
@@ -111,7 +117,7 @@ test(
 
     await app.launch();
 
-    await expect(page.getByTestId('cluster-card').nth(8)).toBeVisible();
+    await app.scrollTo(app.getCard(headline));
     await expect(page.getByTestId('cluster-cover')).toHaveCount(0);
     expect(imageUrls).toEqual([]);
   },

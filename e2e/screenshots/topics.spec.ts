@@ -75,14 +75,14 @@ test('club and league pages', async ({ app, page }) => {
   await app.pressButton('Block');
   await app.captureScreenshot('topic-blocked');
 
-  await app.open('/topics/udinese');
+  await app.open('/topics/elversberg');
   await page.getByText('All quiet for now').waitFor();
   await app.captureScreenshot('topic-empty');
 });
 
 test('topic page while loading and after a failure', async ({ app, page }) => {
-  await page.route('**/v1/topics/arsenal', () => {});
-  await app.open('/topics/arsenal');
+  await page.route('**/v1/topics/elversberg', () => {});
+  await app.open('/topics/elversberg');
   await app.captureScreenshot('topic-loading');
 
   await app.open('/topics/unknown-club');
