@@ -4,8 +4,8 @@ import (
 	"bytes"
 	"context"
 	"crypto/sha256"
-	"errors"
 	"fmt"
+	"io"
 	"net/http"
 	"slices"
 	"strconv"
@@ -94,37 +94,32 @@ func (r *ResponseCache) getResponse(c *gin.Context) (cachedResponse, error) {
 	return result.(cachedResponse), err
 }
 
-// bufferedWriter collects a handler's body instead of sending it.
-type bufferedWriter struct {
+// redirectedWriter writes a handler's body to destination instead of sending it.
+type redirectedWriter struct {
 	gin.ResponseWriter
-	body bytes.Buffer
+	destination io.Writer
 }
 
-func (w *bufferedWriter) Write(data []byte) (int, error) {
-	return w.body.Write(data)
+func (w *redirectedWriter) Write(data []byte) (int, error) {
+	return w.destination.Write(data)
 }
 
 func renderResponse(c *gin.Context) (cachedResponse, error) {
 	// Other requests wait for this result, so it must outlive this request's client.
 	c.Request = c.Request.WithContext(context.WithoutCancel(c.Request.Context()))
-	writer := &bufferedWriter{ResponseWriter: c.Writer}
+	var buffer bytes.Buffer
+	// gzkp pools its compressors, each of which holds about 1 MB.
+	compressor := gzkp.NewWriter(&buffer, gzipLevel)
+	writer := &redirectedWriter{ResponseWriter: c.Writer, destination: compressor}
 	c.Writer = writer
 	c.Next()
 	c.Writer = writer.ResponseWriter
+	err := compressor.Close()
 
-	gzipBody, err := compressBody(writer.body.Bytes())
+	// The clone keeps the buffer's spare capacity out of the cache.
+	gzipBody := bytes.Clone(buffer.Bytes())
 	digest := sha256.Sum256(gzipBody)
 	return cachedResponse{status: writer.Status(), gzipBody: gzipBody, etag: fmt.Sprintf(`W/"%x"`, digest[:12])}, err
-}
-
-func compressBody(body []byte) ([]byte, error) {
-	var gzipBody bytes.Buffer
-	// gzkp pools its compressors, each of which holds about 1 MB.
-	compressor := gzkp.NewWriter(&gzipBody, gzipLevel)
-	_, err := compressor.Write(body)
-	err = errors.Join(err, compressor.Close())
-	// The clone keeps the buffer's spare capacity out of the cache.
-	return bytes.Clone(gzipBody.Bytes()), err
 }
 
 func writeCachedResponse(c *gin.Context, response cachedResponse) error {
