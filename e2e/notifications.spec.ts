@@ -1,10 +1,6 @@
-import {
-  advanceToNextPoll,
-  getPushSwitch,
-  openSettings,
-  openWithPushEnabled,
-} from './support/device';
+import { advanceToNextPoll, getPushSwitch, openWithPushEnabled } from './support/device';
 import { expect, test } from './support/fixtures';
+import { openSettings } from './support/reader';
 
 // Marks the earlier prominent clusters as notified, so that they do not use the device's daily limit.
 test.beforeEach(async ({ server }) => {
