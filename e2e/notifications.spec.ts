@@ -42,6 +42,7 @@ test('does not notify of a cluster with three sources', async ({ app, page, serv
 });
 
 test('refers to the system settings when the permission is denied', async ({ app, page }) => {
+  await app.open();
   await openSettings(app);
   await page.evaluate(() => fakeDevice.notificationCenter.store.setState({ permission: 'denied' }));
 
